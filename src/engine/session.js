@@ -1,0 +1,19 @@
+// Starting and ending a session.
+import { dropCurrentRound, finishRound } from './confirm.js';
+import { setCourts } from './courts.js';
+import { addPlayers } from './participants.js';
+import { countedRounds, currentOf } from './rounds.js';
+
+/** `groupIds` are the groups used in set-up, whose members are the likeliest to turn up late. */
+export function startSession({ id, startedAt, playerIds, courts, scoring, gameMinutes, groupIds = [] }) {
+  const empty = { id, startedAt, endedAt: null, status: 'active', scoring, gameMinutes, groupIds };
+  return addPlayers(setCourts({ ...empty, courts: [], participants: [], rounds: [] }, courts), playerIds);
+}
+
+/** Drops a preview, and counts the current round unless told to leave it out. */
+export function endSession(session, { endedAt, leaveOutCurrent = false }) {
+  const { previewDropped: _dropped, ...kept } =
+    leaveOutCurrent && currentOf(session) ? dropCurrentRound(session) : session;
+  const rounds = countedRounds(kept).map((round) => finishRound(kept, round, endedAt));
+  return { ...kept, status: 'ended', endedAt, rounds };
+}

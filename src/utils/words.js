@@ -1,0 +1,11 @@
+export const formatNumber = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+export const formatRating = (rating) => rating.toFixed(1);
+
+/** "Ada", "Ada and Bo", "Ada, Bo and Cy"; past `most` names, "… and 3 more". */
+export function listOf(names, most = 6) {
+  const shown = names.length > most ? [...names.slice(0, most - 1), `${names.length - most + 1} more`] : names;
+  return shown.length > 1 ? `${shown.slice(0, -1).join(', ')} and ${shown.at(-1)}` : shown.join('');
+}
