@@ -1,0 +1,20 @@
+// The roster: each field's rules, search, and CSV in and out. It touches no file and no storage.
+export { COLUMN_LABELS } from './columns.js';
+export { contactLinks } from './contactLinks.js';
+export { exportCsv, fitsOneImport } from './exportCsv.js';
+export {
+  FIELD_LABELS,
+  ratingText,
+  readName,
+  readPlayerForm,
+  readRating,
+  rosterRefusal,
+  stepRating,
+  textsOf,
+} from './fields.js';
+export { TOO_LARGE } from './fileKind.js';
+export { findByName, initialsOf, nameKey, tidyLine } from './names.js';
+export { planImport } from './planImport.js';
+export { planPaste } from './planPaste.js';
+export { applyRows } from './planRows.js';
+export { searchPlayers, sortByName, sortByRating } from './search.js';

@@ -1,0 +1,31 @@
+import { perObject } from '../utils/perObject.js';
+
+// Control characters, soft hyphens, zero-width spaces and direction marks, which chat apps and contact lists slip in.
+// The zero-width joiner and non-joiner stay: emoji and Persian need them.
+// eslint-disable-next-line no-control-regex
+const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+export const withoutInvisibles = (text) => text.replace(INVISIBLE, '');
+
+/** One line of text as it is stored: single spaces, nothing invisible, one Unicode form. */
+export const tidyLine = (text) => withoutInvisibles(text).replace(/\s+/g, ' ').trim().normalize('NFC');
+
+/** Two names are the same name when this is equal. Accents count: Jose and José are two people. */
+export const nameKey = (name) => tidyLine(name).toLowerCase().replace(/[‘’]/g, "'");
+
+/** The key of a stored player or group. */
+export const keyOf = perObject(({ name }) => nameKey(name));
+
+export function findByName(list, name) {
+  const key = nameKey(name);
+  return list.find((named) => keyOf(named) === key);
+}
+
+export function initialsOf(name) {
+  const words = name.split(' ');
+  const ends = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return ends
+    .map(([first]) => first)
+    .join('')
+    .toUpperCase();
+}

@@ -1,0 +1,83 @@
+// From the text of a file to a plan that the organiser can preview.
+import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '../config/limits.js';
+import { formatNumber } from '../utils/words.js';
+import { fieldsFromCells, fieldsFromHeadings, hasNameColumn, kindOf, rankOf } from './columns.js';
+import { fileRefusal } from './fileKind.js';
+import { unescapeFormula } from './formulas.js';
+import { planRows } from './planRows.js';
+import { readTable } from './table.js';
+
+export const TOO_MANY_ROWS = `There are more than ${formatNumber(MAX_IMPORT_ROWS)} rows. Split the list and import each part.`;
+const NO_NAME = 'No name column was found. Choose which column holds the name.';
+const EXTRA_CELLS = 'This row has more cells than the header. Put quotes around a value that holds the separator';
+const ROWS_TO_SAMPLE = 50;
+
+/** Returns a function from a row's cells to the text of each field. */
+function textReader({ fields, headings }) {
+  const sources = [...fields.keys()].filter((column) => fields[column]);
+  sources.sort((a, b) => rankOf(headings[a]) - rankOf(headings[b]) || a - b);
+  // An address book's "… - Value" column holds several values in one cell, and the first is taken.
+  const holdsSeveral = headings.map((heading) => /value\s*$/i.test(heading));
+
+  return (cells) => {
+    const texts = {};
+    for (const column of sources) {
+      const cell = cells[column]?.trim() ?? '';
+      texts[fields[column]] ||= unescapeFormula(holdsSeveral[column] ? cell.split(':::')[0] : cell);
+    }
+    const { firstName = '', lastName = '', name, ...others } = texts;
+    return { name: name || `${firstName} ${lastName}`, ...others };
+  };
+}
+
+function describeColumns({ rows, recognised }, width, { columns: chosen, guessColumns }) {
+  const top = rows.slice(0, ROWS_TO_SAMPLE).map(({ cells }) => cells);
+  const looksLikeHeader = top[0].every((cell) => !cell.trim() || kindOf(cell) === 'text');
+  const hasHeader = chosen?.hasHeader ?? (recognised || (!guessColumns && width > 1 && looksLikeHeader));
+  const each = (describe) => Array.from({ length: width }, (_, column) => describe(column));
+
+  const headings = each((column) => (hasHeader && top[0][column]?.trim()) || `Column ${column + 1}`);
+  const body = rows.slice(hasHeader ? 1 : 0);
+  const samples = each((column) => body.find(({ cells }) => cells[column]?.trim())?.cells[column].trim() ?? '');
+  const found = guessColumns && !recognised ? fieldsFromCells(top, width) : fieldsFromHeadings(headings);
+  return { body, columns: { hasHeader, headings, samples, fields: chosen?.fields ?? found } };
+}
+
+function tableRefusal({ rows, quoteError }, width) {
+  if (!rows.length) return 'This file is empty.';
+  if (quoteError) return `A quotation mark in row ${quoteError.row + 1} is not closed properly. Fix it and try again.`;
+  return width > MAX_IMPORT_COLUMNS
+    ? `There are more than ${MAX_IMPORT_COLUMNS} columns. Remove the unused ones.`
+    : null;
+}
+
+/**
+ * Returns { rows, columns } or { refusal }. `columns` also comes with a refusal that another choice of them could mend:
+ * change its `fields` (one for each column, or null) or `hasHeader`, and pass it back.
+ * With `guessColumns`, a table that has no known header is read by what its cells look like.
+ */
+export function planImport(text, players, options = {}) {
+  const wrongFile = fileRefusal(text);
+  if (wrongFile) return { refusal: wrongFile };
+  const table = readTable(text);
+  const width = table.rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  const refusal = tableRefusal(table, width);
+  if (refusal) return { refusal };
+  if (table.rows.length > MAX_IMPORT_ROWS + 1) return { refusal: TOO_MANY_ROWS };
+
+  const { body, columns } = describeColumns(table, width, options);
+  if (body.length > MAX_IMPORT_ROWS) return { refusal: TOO_MANY_ROWS };
+  if (!hasNameColumn(columns.fields)) return { refusal: NO_NAME, columns };
+  if (!body.length) return { refusal: 'This file has a header but no players.', columns };
+
+  const textsOf = textReader(columns);
+  const headerWidth = columns.hasHeader ? table.rows[0].cells.length : width;
+  const overflows = (cells) =>
+    cells.some((cell, column) => column >= headerWidth && !columns.fields[column] && cell.trim());
+  const entries = body.map(({ line, cells }) => ({
+    line,
+    texts: textsOf(cells),
+    fault: overflows(cells) && EXTRA_CELLS,
+  }));
+  return { ...planRows(entries, players, options), columns };
+}
