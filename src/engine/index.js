@@ -1,6 +1,7 @@
 // The rotation engine. Each call takes a session as plain JSON, changes nothing it is given, and keeps no state.
 // Time, ids and randomness come in as arguments. A change that the rules forbid throws a Refusal.
 export { emptyRestrictedCourts, timesPartnered, unequalTime } from './advice.js';
+export { isCoherent } from './coherence.js';
 export { confirmRound, isUntouched, undoConfirm } from './confirm.js';
 export { openCourt, setCourts } from './courts.js';
 export { freeCourtOffer, joiningNext, startOnFreeCourt, substitute, substitutesFor } from './currentRound.js';

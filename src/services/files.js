@@ -1,0 +1,35 @@
+// Picking and sharing files on a phone. Both leave a copy in the app's cache, and the copies hold contact details.
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const EXPORTS_FOLDER = 'exports';
+const PICKER_FOLDER = 'DocumentPicker';
+
+/** Resolves to { text }, to { tooLarge } without reading the file, or to null if the organiser cancels. */
+export async function pickTextFile(maxBytes) {
+  // Android reports CSV under several types, so any is accepted and the content is judged.
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  if (canceled) return null;
+  const file = new File(assets[0].uri);
+  try {
+    // `File.text()` decodes differently on iOS and Android.
+    return file.size > maxBytes ? { tooLarge: true } : { text: new TextDecoder().decode(await file.bytes()) };
+  } finally {
+    file.delete();
+  }
+}
+
+export async function shareCsv(name, text) {
+  const file = new File(Paths.cache, EXPORTS_FOLDER, name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}
+
+export function deleteCachedFiles() {
+  for (const name of [EXPORTS_FOLDER, PICKER_FOLDER]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}

@@ -1,0 +1,20 @@
+// The browser's twin of files.js: a file input and a download. Neither leaves a copy with the app.
+import { getDocumentAsync } from 'expo-document-picker';
+
+const DOWNLOAD_START_MS = 60_000;
+
+export async function pickTextFile(maxBytes) {
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', base64: false });
+  if (canceled) return null;
+  const [{ file, uri }] = assets;
+  URL.revokeObjectURL(uri);
+  return file.size > maxBytes ? { tooLarge: true } : { text: new TextDecoder().decode(await file.arrayBuffer()) };
+}
+
+export async function shareCsv(name, text) {
+  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
+}
+
+export function deleteCachedFiles() {}

@@ -1,0 +1,12 @@
+// What the app needs from its host before and after it opens. A phone runs one copy, and keeps its storage.
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+
+export const prepareHost = preventAutoHideAsync;
+
+export const showApp = hideAsync;
+
+/** Resolves once this copy of the app alone may write. */
+export async function claimStorage() {}
+
+/** Navigation needs no link to a browser's history. */
+export const linking = undefined;
