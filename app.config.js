@@ -1,0 +1,40 @@
+const NAVY = '#0b0f14';
+const ID = 'org.example.pickleballorganiser';
+
+// Only a debug build loads its code over the network, so it has to ask for the permission.
+const isDebugBuild = process.env.APP_DEBUG_BUILD === '1';
+
+export default {
+  name: 'Pickleball Organiser',
+  slug: 'pickleball-session-organiser',
+  version: '1.0.0',
+  platforms: ['ios', 'android', 'web'],
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: ID,
+    supportsTablet: true,
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
+    allowBackup: false,
+    blockedPermissions: [
+      ...(isDebugBuild ? [] : ['INTERNET']),
+      'ACCESS_NETWORK_STATE',
+      'RECORD_AUDIO',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { name: 'Pickleball Session Organiser', output: 'single', favicon: './public/icon-192.png' },
+  // Relative addresses let the web build run from any folder of a server.
+  experiments: process.env.APP_WEB_BUILD === '1' ? { baseUrl: '.' } : {},
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: NAVY }],
+    ['expo-av', { microphonePermission: false }],
+    './plugins/storeHeadroom.cjs',
+  ],
+};

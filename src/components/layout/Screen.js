@@ -1,0 +1,39 @@
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../context/ThemeContext';
+import { SPACE } from '../../styles/theme';
+import { IconButton } from '../ui/Button';
+import { Row } from '../ui/Stack';
+import { Txt } from '../ui/Txt';
+import { Footer } from './Footer';
+import { UnsavedSign } from './UnsavedSign';
+
+/** The shell of every screen. One with `onBack` is stacked over the tabs, and has a title bar. */
+export function Screen({ title, onBack, action, footer, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, edges]}>
+      {onBack && (
+        <Row gap="xs" wrap style={styles.titleBar}>
+          <IconButton icon="back" tone="text" label="Back" onPress={onBack} />
+          <Txt kind="figure" level={1} style={styles.title}>
+            {title}
+          </Txt>
+          {action}
+        </Row>
+      )}
+      <UnsavedSign />
+      <View style={styles.body}>{children}</View>
+      {footer ? <Footer aboveTabs={!onBack}>{footer}</Footer> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors, column, textWidth }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  titleBar: { ...column, paddingTop: SPACE.sm, paddingLeft: SPACE.xs, paddingRight: SPACE.lg },
+  title: { flexGrow: 1, flexBasis: textWidth(110) },
+  body: { ...column, flex: 1 },
+}));

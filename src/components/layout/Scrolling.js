@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../../styles/theme';
+import { Stack } from '../ui/Stack';
+
+// With the keyboard up, the first tap on a button presses it.
+const SCROLLING = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 };
+// A filtered list must not try to keep its old first row in view.
+const FREE_POSITION = { disabled: true };
+
+function usePadding() {
+  const { bottom } = useSafeAreaInsets();
+  return { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xl + bottom };
+}
+
+/** Scrolls back to the top whenever `topOn` changes. */
+export function Page({ topOn, children, ...props }) {
+  const view = useRef(null);
+  useEffect(() => {
+    if (topOn) view.current.scrollTo({ y: 0, animated: false });
+  }, [topOn]);
+  return (
+    <ScrollView ref={view} contentContainerStyle={[usePadding(), styles.page]} {...SCROLLING} {...props}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A list of any length. Its header scrolls away with it, so large text never leaves the rows without room. */
+export function List({ header, titles, footer, ...props }) {
+  return (
+    <FlashList
+      contentContainerStyle={usePadding()}
+      maintainVisibleContentPosition={FREE_POSITION}
+      ListHeaderComponent={
+        <>
+          {header ? <Stack style={styles.header}>{header}</Stack> : null}
+          {titles}
+        </>
+      }
+      ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
+      {...SCROLLING}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: SPACE.md },
+  header: { marginBottom: SPACE.md },
+});

@@ -1,0 +1,16 @@
+import { Text } from 'react-native';
+import { themedStyles } from '../../context/ThemeContext';
+
+/** All text. `kind` is a step of the type scale, `tone` a colour, and `level` makes it a heading. */
+export function Txt({ kind = 'body', tone = 'text', level, style, ...props }) {
+  const styles = useStyles();
+  const heading = level && { role: 'heading', 'aria-level': level };
+  return <Text style={[styles.base, styles[kind], styles[tone], style]} {...heading} {...props} />;
+}
+
+const useStyles = themedStyles(({ type, colors }) => ({
+  // Text wraps and is never cut short, so names that differ only at the end stay apart.
+  base: { flexShrink: 1, minWidth: 0, textAlign: 'left' },
+  ...type,
+  ...Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+}));

@@ -1,0 +1,29 @@
+import { StatusBar } from 'expo-status-bar';
+import { createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { TABLET_WIDTH, themeFor } from '../styles/theme';
+import { perObject } from '../utils/perObject';
+import { useClub } from './ClubContext';
+
+const ThemeContext = createContext(null);
+
+export function ThemeProvider({ children }) {
+  const mode = useClub((club) => club.settings.theme);
+  const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
+  return (
+    <ThemeContext value={themeFor(mode, isTablet)}>
+      <StatusBar style={mode === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}
+
+export const useTheme = () => useContext(ThemeContext);
+
+/** Returns a hook for a style sheet that is built once for each theme. */
+export function themedStyles(build) {
+  const sheetFor = perObject((theme) => StyleSheet.create(build(theme)));
+  return function useStyles() {
+    return sheetFor(useTheme());
+  };
+}

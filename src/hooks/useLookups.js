@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { lookupsFor } from '../club/lookups';
+import { useClub } from '../context/ClubContext';
+
+export const usePlayers = () => useClub((club) => club.players);
+
+export const useGroups = () => useClub((club) => club.groups);
+
+export const useDefaultRating = () => useClub((club) => club.settings.defaultRating);
+
+/** { playerOf, nameOf, ratingOf }, the same object until the roster or the default rating changes. */
+export function useLookups() {
+  const players = usePlayers();
+  const defaultRating = useDefaultRating();
+  return useMemo(() => lookupsFor(players, defaultRating), [players, defaultRating]);
+}

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/ui/Icon';
+import { Touch } from '../components/ui/Touch';
+import { Txt } from '../components/ui/Txt';
+import { themedStyles } from '../context/ThemeContext';
+import { RADIUS, SPACE } from '../styles/theme';
+
+const RAISED_TAB = 'Session';
+
+export function TabBar({ state, navigation }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+
+  const tab = ({ key, name }, index) => {
+    const selected = index === state.index;
+    const tone = selected ? 'info' : 'muted';
+    return (
+      <Touch
+        key={key}
+        role="tab"
+        label={name}
+        aria-selected={selected}
+        style={styles.tab}
+        onPress={() => navigation.navigate(name)}
+      >
+        {name === RAISED_TAB ? (
+          <View style={styles.raised}>
+            <Icon name="session" tone="onPrimary" size={26} />
+          </View>
+        ) : (
+          <View style={[styles.pill, selected && styles.selected]}>
+            <Icon name={name.toLowerCase()} tone={tone} size={22} />
+          </View>
+        )}
+        {/* Five labels share the width, so like the system's own they keep their size. */}
+        <Txt kind="caption" tone={tone} allowFontScaling={false} style={styles.label}>
+          {name}
+        </Txt>
+      </Touch>
+    );
+  };
+
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: Math.max(bottom, SPACE.xs) }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(tab)}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, column }) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.bar },
+  tabs: { ...column, flexDirection: 'row' },
+  tab: { flex: 1, height: 56, alignItems: 'center', justifyContent: 'flex-end', gap: 2, paddingBottom: 2 },
+  label: { fontSize: 12, flexShrink: 0 },
+  pill: { paddingHorizontal: 14, paddingVertical: 3, borderRadius: RADIUS.pill },
+  selected: { backgroundColor: colors.infoFill },
+  raised: {
+    width: 54,
+    height: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 4,
+    borderColor: colors.bar,
+    backgroundColor: colors.primary,
+  },
+}));

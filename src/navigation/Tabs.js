@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { activeSessionOf } from '../club/lookups';
+import { useClubStore } from '../context/ClubContext';
+import { GroupsScreen } from '../screens/GroupsScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { PlayersScreen } from '../screens/PlayersScreen';
+import { SessionScreen } from '../screens/SessionScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { guardedLayout } from './guardedLayout';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+const OPTIONS = { headerShown: false };
+const renderTabBar = (props) => <TabBar {...props} />;
+
+/** A new club starts at its roster; one that is playing, or ready to, at the Session tab. */
+const firstTab = (club) => (activeSessionOf(club) || club.players.length >= 4 ? 'Session' : 'Players');
+
+export function Tabs() {
+  const store = useClubStore();
+  const [first] = useState(() => firstTab(store.getState().club));
+  return (
+    <Tab.Navigator
+      initialRouteName={first}
+      backBehavior="initialRoute"
+      tabBar={renderTabBar}
+      screenOptions={OPTIONS}
+      screenLayout={guardedLayout}
+    >
+      <Tab.Screen name="Players" component={PlayersScreen} />
+      <Tab.Screen name="Groups" component={GroupsScreen} />
+      <Tab.Screen name="Session" component={SessionScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { Screen } from '../components/layout/Screen';
+import { Page } from '../components/layout/Scrolling';
+import { CourtsSheet } from '../components/session/CourtsSheet';
+import { EndSessionButton } from '../components/session/EndSessionButton';
+import { PlayersSheet } from '../components/session/playersSheet/PlayersSheet';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { Row } from '../components/ui/Stack';
+import { useToast } from '../context/ToastContext';
+import { nextRoundNumber, previewOf, whyNoRound } from '../engine';
+import { useActiveSession, useSessionActions } from '../hooks/useSession';
+import { useSwapping } from '../hooks/useSwapping';
+import { PreviewNotices } from './preview/PreviewNotices';
+import { PreviewRound } from './preview/PreviewRound';
+import { SelectionBar } from './preview/SelectionBar';
+
+function Preview({ session, navigation }) {
+  const { regenerate, confirmRound, openPreview } = useSessionActions();
+  const toast = useToast();
+  const [OpenSheet, setOpenSheet] = useState(null);
+  const round = previewOf(session);
+  const swapping = useSwapping(round);
+  const blocker = whyNoRound(session);
+
+  const footer = (
+    <>
+      {swapping.selectedId && <SelectionBar session={session} playerId={swapping.selectedId} />}
+      <Row wrap gap="xs">
+        <Button
+          stacked
+          variant="ghost"
+          icon="addPlayer"
+          title="Players"
+          onPress={() => setOpenSheet(() => PlayersSheet)}
+        />
+        <Button
+          stacked
+          variant="ghost"
+          icon="regenerate"
+          title="Regenerate"
+          disabled={!round}
+          onPress={() => regenerate() || toast('No other round is as fair as this one')}
+        />
+        <Button
+          grow
+          icon="done"
+          title="Confirm"
+          disabled={!round?.games.length}
+          onPress={() => confirmRound() && navigation.popTo('Tabs')}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen title={`Round ${nextRoundNumber(session)} preview`} onBack={navigation.goBack} footer={footer}>
+      <Page>
+        {round ? (
+          <>
+            <PreviewNotices session={session} round={round} />
+            <PreviewRound session={session} round={round} swapping={swapping} />
+          </>
+        ) : (
+          <EmptyState
+            icon="players"
+            title={blocker ?? 'No round is drawn'}
+            text="Add or resume players, and the round is drawn again."
+          >
+            {!blocker && <Button title="Draw the round" onPress={openPreview} />}
+          </EmptyState>
+        )}
+        <Row wrap>
+          <Button
+            small
+            grow
+            variant="ghost"
+            icon="courts"
+            title="Courts"
+            onPress={() => setOpenSheet(() => CourtsSheet)}
+          />
+          <EndSessionButton session={session} variant="danger" />
+        </Row>
+      </Page>
+      {OpenSheet && <OpenSheet session={session} onClose={() => setOpenSheet(null)} />}
+    </Screen>
+  );
+}
+
+export function PreviewScreen({ navigation }) {
+  const session = useActiveSession();
+  // The browser's Forward button can come back here after the session has ended.
+  if (!session) return <Screen title="No session is running" onBack={navigation.goBack} />;
+  return <Preview session={session} navigation={navigation} />;
+}

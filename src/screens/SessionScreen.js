@@ -1,0 +1,33 @@
+import { HeaderCard } from '../components/layout/HeaderCard';
+import { Screen } from '../components/layout/Screen';
+import { Page } from '../components/layout/Scrolling';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { useActiveSession } from '../hooks/useSession';
+import { clearSetupDraft } from '../hooks/useSetupDraft';
+import { LiveSession } from './live/LiveSession';
+
+export function SessionScreen({ navigation }) {
+  const session = useActiveSession();
+  if (session) return <LiveSession session={session} navigation={navigation} />;
+
+  function start() {
+    clearSetupDraft();
+    navigation.navigate('SetupPlayers');
+  }
+
+  return (
+    <Screen>
+      <Page>
+        <HeaderCard eyebrow="Club evening" title="Session" />
+        <EmptyState
+          icon="session"
+          title="Ready to play?"
+          text="Choose who is here and your courts. Latecomers can join at any time."
+        >
+          <Button icon="play" title="Start session" onPress={start} />
+        </EmptyState>
+      </Page>
+    </Screen>
+  );
+}

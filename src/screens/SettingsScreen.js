@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { changeSettings, readDefaultRating, readGameMinutes } from '../club/settings';
+import { HeaderCard } from '../components/layout/HeaderCard';
+import { Screen } from '../components/layout/Screen';
+import { Page } from '../components/layout/Scrolling';
+import { RatingField } from '../components/players/RatingField';
+import { GameLengthField } from '../components/session/GameLengthField';
+import { Card } from '../components/ui/Card';
+import { Choice } from '../components/ui/Pills';
+import { SwitchRow } from '../components/ui/SwitchRow';
+import { useClub } from '../context/ClubContext';
+import { useClubChange } from '../hooks/useClubChange';
+import { formatRating } from '../utils/words';
+import { EraseCard } from './settings/EraseCard';
+
+const THEMES = [
+  ['dark', 'Dark'],
+  ['light', 'Light'],
+];
+
+/** A field that saves whatever valid value is typed. Bad text stays, with its error, until the setting changes. */
+function useTypedSetting(value, format, read, save) {
+  const [typed, setTyped] = useState(null);
+  const text = typed?.beside === value ? typed.text : format(value);
+  function onChangeText(newText) {
+    const { value: newValue } = read(newText);
+    setTyped({ text: newText, beside: newValue ?? value });
+    if (newValue) save(newValue);
+  }
+  return { value: text, error: read(text).error, onChangeText };
+}
+
+export function SettingsScreen() {
+  const settings = useClub((club) => club.settings);
+  const changeClub = useClubChange();
+  const set = (name) => (value) => changeClub((club) => changeSettings(club, { [name]: value }));
+  const rating = useTypedSetting(settings.defaultRating, formatRating, readDefaultRating, set('defaultRating'));
+  const minutes = useTypedSetting(settings.defaultGameMinutes, String, readGameMinutes, set('defaultGameMinutes'));
+
+  return (
+    <Screen>
+      <Page>
+        <HeaderCard eyebrow="On this device" title="Settings" />
+        <Card title="Play">
+          <RatingField required label="Default rating" hint="For players with no rating of their own." {...rating} />
+          <GameLengthField label="Default game length" hint="In minutes." {...minutes} />
+          <SwitchRow
+            label="Timer sound"
+            detail="The phone also vibrates when time is up."
+            value={settings.timerSound}
+            onChange={set('timerSound')}
+          />
+        </Card>
+        <Card title="Theme">
+          <Choice label="Theme" options={THEMES} value={settings.theme} onChange={set('theme')} />
+        </Card>
+        <EraseCard />
+      </Page>
+    </Screen>
+  );
+}

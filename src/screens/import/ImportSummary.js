@@ -1,0 +1,53 @@
+import { Screen } from '../../components/layout/Screen';
+import { List } from '../../components/layout/Scrolling';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListCard } from '../../components/ui/ListCard';
+import { Txt } from '../../components/ui/Txt';
+import { useToast } from '../../context/ToastContext';
+import { useRosterActions } from '../../hooks/useRosterActions';
+import { titleOf } from './ImportRow';
+
+const renderSkipped = ({ item }) => (
+  <ListCard title={titleOf(item)} detail={`Row ${item.line}: ${item.reason ?? 'Not ticked'}`} />
+);
+
+export function ImportSummary({ receipt, skipped, navigation }) {
+  const { undoImport } = useRosterActions();
+  const toast = useToast();
+  const { addedIds, replaced } = receipt;
+  const leave = () => navigation.popTo('Tabs');
+  const makeGroup = () =>
+    navigation.navigate('GroupEdit', { playerIds: [...addedIds, ...replaced.map(({ id }) => id)] });
+
+  function undo() {
+    undoImport(receipt);
+    toast('The import was undone');
+    leave();
+  }
+
+  const header = (
+    <>
+      <EmptyState
+        icon="success"
+        tone="success"
+        title={`${addedIds.length} added, ${replaced.length} updated, ${skipped.length} skipped`}
+        text="You can undo this until you leave this screen."
+      >
+        <Button variant="secondary" icon="groups" title="Make a group of these" onPress={makeGroup} />
+        <Button variant="ghost" icon="undo" title="Undo" onPress={undo} />
+      </EmptyState>
+      {skipped.length > 0 && (
+        <Txt kind="heading" level={2}>
+          Skipped rows
+        </Txt>
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Imported" onBack={leave} footer={<Button title="Done" onPress={leave} />}>
+      <List header={header} data={skipped} keyExtractor={({ line }) => String(line)} renderItem={renderSkipped} />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { memo, useEffect } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Stack';
+import { Touch } from '../../components/ui/Touch';
+import { Txt } from '../../components/ui/Txt';
+import { themedStyles } from '../../context/ThemeContext';
+import { RADIUS, SPACE } from '../../styles/theme';
+
+const FLIP_MS = 280;
+
+/** Turns a swapped name over. Only the two swapped seats mount it, so a draw pays for no animation. */
+function Flip({ children }) {
+  const turned = useSharedValue(0);
+  const style = useAnimatedStyle(() => ({
+    opacity: turned.get(),
+    transform: [{ rotateX: `${90 * (1 - turned.get())}deg` }],
+  }));
+  useEffect(() => turned.set(withTiming(1, { duration: FLIP_MS })), [turned]);
+  return <Animated.View style={style}>{children}</Animated.View>;
+}
+
+/** A player in the preview, on a court or on the bench. */
+export const Seat = memo(function Seat({ playerId, name, note, linked, selected, swapped, onTap }) {
+  const styles = useStyles();
+  const tone = (usual) => (selected ? 'onPrimary' : usual);
+  const words = (
+    <>
+      <Row gap="xs">
+        {linked && <Icon name="link" tone={tone('info')} size={18} />}
+        <Txt kind="name" tone={tone('text')}>
+          {name}
+        </Txt>
+      </Row>
+      {note && (
+        <Txt kind="small" tone={tone('muted')}>
+          {note}
+        </Txt>
+      )}
+    </>
+  );
+  const label = [name, note, linked && 'fixed partner', selected && 'selected'].filter(Boolean).join(', ');
+  return (
+    <Touch label={label} style={[styles.seat, selected && styles.selected]} onPress={() => onTap(playerId)}>
+      {swapped ? <Flip key={playerId}>{words}</Flip> : words}
+    </Touch>
+  );
+});
+
+const useStyles = themedStyles(({ colors, textWidth }) => ({
+  seat: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textWidth(120),
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

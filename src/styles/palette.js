@@ -1,0 +1,58 @@
+// Colours by meaning. Each text colour reaches 4.5:1 on the grounds that it is used on.
+
+const shared = {
+  primary: '#2563eb',
+  onPrimary: '#ffffff',
+  // The header card is dark in both themes.
+  onHeader: '#f8fafc',
+  onHeaderMuted: '#cbd5e1',
+  headerTile: 'rgba(255, 255, 255, 0.1)',
+  glowBlue: 'rgba(59, 130, 246, 0.3)',
+  glowViolet: 'rgba(124, 58, 237, 0.26)',
+  scrim: 'rgba(2, 6, 23, 0.66)',
+};
+
+export const PALETTES = {
+  dark: {
+    ...shared,
+    page: '#0b0f14',
+    card: '#1a2332',
+    input: '#111827',
+    bar: '#0f1419',
+    header: '#243044',
+    border: '#334155',
+    outline: '#64748b',
+    text: '#f1f5f9',
+    muted: '#94a3b8',
+    info: '#93c5fd',
+    infoFill: '#1e3a5f',
+    success: '#86efac',
+    successFill: '#14532d',
+    warning: '#fcd34d',
+    warningFill: '#422006',
+    danger: '#f87171',
+    dangerFill: '#3f1d1d',
+    mutedFill: '#111827',
+  },
+  light: {
+    ...shared,
+    page: '#f8fafc',
+    card: '#ffffff',
+    input: '#f1f5f9',
+    bar: '#ffffff',
+    header: '#0f172a',
+    border: '#d1d5db',
+    outline: '#7c8799',
+    text: '#111827',
+    muted: '#4b5563',
+    info: '#1d4ed8',
+    infoFill: '#dbeafe',
+    success: '#166534',
+    successFill: '#dcfce7',
+    warning: '#92400e',
+    warningFill: '#fef3c7',
+    danger: '#b91c1c',
+    dangerFill: '#fef2f2',
+    mutedFill: '#f1f5f9',
+  },
+};
