@@ -1,8 +1,9 @@
 // What a foursome costs, and how it splits into teams.
+import { triangleCosts } from './lastPartners.js';
 
 // The unit is one earlier meeting of two opponents.
-// New partners come first: only a game lopsided by 1.5 rating points costs as much as one repeat.
-const REPEAT_PARTNER = 20;
+// New partners come first: only a game lopsided by 1.8 rating points costs as much as one repeat.
+const REPEAT_PARTNER = 28;
 // Times the square of the gap in tenths: 0.1 between the teams goes unnoticed, and 0.5 is worth two repeat opponents.
 const RATING_GAP = 0.09;
 // A linked pair is scored as having partnered this often, so that no split parts it.
@@ -20,6 +21,7 @@ export function gameCosts({ ratings, meetings, pairs, shunned }) {
   for (const [a, b] of pairs) partnered[a * size + b] = partnered[b * size + a] = LINKED;
   for (const [a, b] of shunned.opponents) facing[a * size + b] = facing[b * size + a] += shunned.cost;
 
+  const triangles = triangleCosts(partnered, size);
   let partnerOfFirst = 1;
 
   // The split is the one with the fewest repeat partners, then the smallest gap, then the newest opponents.
@@ -44,6 +46,8 @@ export function gameCosts({ ratings, meetings, pairs, shunned }) {
     let gap = lean + 2 * ratings[b];
     if (gap < 0) gap = -gap;
     let opponents = facingC + facingD;
+    let teamA = ab;
+    let teamB = cd;
     partnerOfFirst = 1;
 
     for (let seat = 2; seat < 4; seat += 1) {
@@ -56,10 +60,12 @@ export function gameCosts({ ratings, meetings, pairs, shunned }) {
         repeats = otherRepeats;
         gap = otherGap;
         opponents = otherOpponents;
+        teamA = seat === 2 ? ac : ad;
+        teamB = seat === 2 ? bd : bc;
         partnerOfFirst = seat;
       }
     }
-    return repeats * REPEAT_PARTNER + gap * gap * RATING_GAP + opponents;
+    return repeats * REPEAT_PARTNER + gap * gap * RATING_GAP + opponents + triangles[teamA] + triangles[teamB];
   }
 
   function split(seats, at) {
