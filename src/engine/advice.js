@@ -62,13 +62,12 @@ function unequalByLinks(units, courts, games, explained) {
   const capacity = capacityOf(units, courts);
 
   const stuck = pairs.filter((pair) => capacity.gamesWithout(pair) < games && !explained.includes(pair.ids[0]));
-  const notices = stuck.map((pair) => ({ kind: 'pairNeverRests', playerIds: pair.ids, pair: pair.ids }));
   // An odd bench takes an unlinked player every round, which is more than their share when they are few.
   const singlesCarryIt = pairs.length && bench % 2 === 1 && singles.length * bench < everyone;
   if (singlesCarryIt && (singles.length === 1 || !stuck.length)) {
-    notices.unshift({ kind: 'singlesSitMore', playerIds: singles, pair: pairs[0].ids });
+    return [{ kind: 'singlesSitMore', playerIds: singles, pair: pairs[0].ids }];
   }
-  return notices;
+  return stuck.map((pair) => ({ kind: 'pairNeverRests', playerIds: pair.ids, pair: pair.ids }));
 }
 
 /**

@@ -2,10 +2,10 @@
 import { triangleCosts } from './lastPartners.js';
 
 // The unit is one earlier meeting of two opponents.
-// New partners come first: only a game lopsided by 1.8 rating points costs as much as one repeat.
+// New partners come first: only a game lopsided by 1.6 rating points costs as much as one repeat.
 const REPEAT_PARTNER = 28;
-// Times the square of the gap in tenths: 0.1 between the teams goes unnoticed, and 0.5 is worth two repeat opponents.
-const RATING_GAP = 0.09;
+// Times the square of the gap in tenths: 0.1 between the teams goes unnoticed, and 0.5 is worth three repeat opponents.
+const RATING_GAP = 0.11;
 // A linked pair is scored as having partnered this often, so that no split parts it.
 const LINKED = -1000;
 

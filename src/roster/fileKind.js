@@ -1,5 +1,4 @@
 // Recognises what is not a CSV file at all, by how its first bytes look when decoded as UTF-8.
-/* eslint-disable no-control-regex */
 import { MAX_IMPORT_BYTES } from '../config/limits.js';
 import { exceedsBytes } from '../utils/bytes.js';
 

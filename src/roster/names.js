@@ -2,7 +2,6 @@ import { perObject } from '../utils/perObject.js';
 
 // Control characters, soft hyphens, zero-width spaces and direction marks, which chat apps and contact lists slip in.
 // The zero-width joiner and non-joiner stay: emoji and Persian need them.
-// eslint-disable-next-line no-control-regex
 const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
 export const withoutInvisibles = (text) => text.replace(INVISIBLE, '');

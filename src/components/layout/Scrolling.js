@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../styles/theme';
 import { Stack } from '../ui/Stack';
@@ -28,11 +28,24 @@ export function Page({ topOn, children, ...props }) {
   );
 }
 
+/** A browser reports a row's size a moment late. FlashList throws if a search has removed the row by then. */
+function Cell({ onLayout, index: _index, ...props }) {
+  const report = useRef(null);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => {
+      report.current = null;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => report.current?.(event)} />;
+}
+
 /** A list of any length. Its header scrolls away with it, so large text never leaves the rows without room. */
 export function List({ header, titles, footer, ...props }) {
   return (
     <FlashList
       contentContainerStyle={usePadding()}
+      CellRendererComponent={Cell}
       maintainVisibleContentPosition={FREE_POSITION}
       ListHeaderComponent={
         <>
