@@ -1,0 +1,108 @@
+// Drives the web build as an organiser does: through visible text and roles.
+import { test as base, expect } from '@playwright/test';
+import { storedClub } from '../support/clubs.js';
+
+export { expect };
+
+export class Organiser {
+  constructor(page, url = '/') {
+    this.page = page;
+    this.url = url;
+  }
+
+  /** Opens the app on these keys and values. They are written from a page that is not the app. */
+  async openStored(entries) {
+    await this.page.goto(`${this.url}manifest.json`);
+    await this.page.evaluate(
+      (pairs) => pairs.forEach((pair) => localStorage.setItem(...pair)),
+      Object.entries(entries),
+    );
+    await this.page.goto(this.url);
+  }
+
+  async open(club) {
+    await this.openStored(club ? storedClub(club) : {});
+    await expect(this.page.getByRole('tab', { name: 'Session' })).toBeVisible();
+  }
+
+  /** The sheet or dialog in front. */
+  get dialog() {
+    return this.page.getByRole('dialog').last();
+  }
+
+  button = (name, within = this.page) => within.getByRole('button', { name, exact: typeof name === 'string' });
+  field = (name) => this.page.getByRole('textbox', { name, exact: true });
+  text = (text) => this.page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+  heading = (name) => this.page.getByRole('heading', { name, exact: typeof name === 'string' });
+  group = (name) => this.page.getByRole('group', { name, exact: typeof name === 'string' });
+  checkbox = (name) => this.page.getByRole('checkbox', { name, exact: typeof name === 'string' });
+  /** A player in the preview. */
+  seat = (name) => this.page.getByRole('button', { name }).first();
+
+  tap = (name) => this.button(name).click();
+  /** Taps a button of the sheet or dialog in front. */
+  answer = (name) => this.button(name, this.dialog).click();
+  tab = (name) => this.page.getByRole('tab', { name }).click();
+  search = (text) => this.page.getByRole('searchbox').last().fill(text);
+  sees = (text) => expect(this.text(text).first()).toBeVisible();
+  stored = (key) => this.page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+
+  async nextRound() {
+    await this.tap('Next round');
+    await this.tap('Confirm');
+  }
+
+  /** The games on screen, read from each court's heading: [{ court, teams: [[name, name], [name, name]] }]. */
+  async games() {
+    const headings = this.heading(/ against /);
+    await expect(headings.first()).toBeVisible();
+    const sentences = await headings.evaluateAll((all) => all.map((one) => one.ariaLabel));
+    return sentences.map((sentence) => {
+      const [, court, a, b, c, d] = sentence.match(/^(.+?): (.+) and (.+) against (.+) and (.+?)(, \d+ to \d+)?$/);
+      return {
+        court,
+        teams: [
+          [a, b],
+          [c, d],
+        ],
+      };
+    });
+  }
+
+  async playing() {
+    return (await this.games()).flatMap(({ teams }) => teams.flat());
+  }
+
+  /** The names under "Sitting out", on the live screen or in the preview. */
+  async bench() {
+    const [text = ''] = await this.group('Sitting out').allInnerTexts();
+    return text.split('\n').filter((line) => /^\p{Lu}/u.test(line) && line !== 'Sitting out');
+  }
+
+  async importFile(content, name = 'players.csv') {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap('Import CSV')]);
+    await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  }
+
+  async endSession() {
+    await this.tap('End session');
+    await this.answer('End session');
+  }
+}
+
+/** Every test fails on a console error, an uncaught exception, or a request that leaves the page's origin. */
+export const test = base.extend({
+  app: async ({ page, context, baseURL }, runTest) => {
+    const faults = [];
+    context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    context.on('weberror', (error) => faults.push(error.error().stack));
+    context.on('request', (request) => {
+      const url = new URL(request.url());
+      const isLocal = ['data:', 'blob:'].includes(url.protocol) || url.origin === new URL(page.url(), baseURL).origin;
+      if (!isLocal && !request.isNavigationRequest()) faults.push(`Request to ${url}`);
+      if (request.isNavigationRequest() && url.hostname !== '127.0.0.1') faults.push(`Navigation to ${url}`);
+    });
+    await runTest(new Organiser(page));
+    expect(faults).toEqual([]);
+  },
+});

@@ -1,0 +1,106 @@
+// The app's side of the picker, files, sharing, links and storage.
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+import * as engine from '../../src/engine/stats';
+import { makePlayer, makePlayers, pastSessions, playSession, storedClub } from '../support/clubs';
+import { files, reads } from './fileSystem';
+import { launch, launchStored, screen, sees, store, stored, tab, tap, type, wait } from './phone';
+
+const PICKED = 'file:///cache/DocumentPicker/list.csv';
+const zoe = makePlayer('Zoë', { phone: '+44 7700 900101', email: 'zoe@example.com' });
+
+async function pick(content) {
+  files.set(PICKED, Buffer.from(content));
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: PICKED }] });
+  await tap('Import CSV');
+}
+
+test('a picked file of any type is read as UTF-8, and its copy is deleted', async () => {
+  await launch();
+  await pick('\ufeffname;rating\nInès;3,5');
+  await tap('Confirm');
+  sees('1 added, 0 updated, 0 skipped');
+  expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: '*/*' }));
+  expect(stored('players')).toMatchObject([{ name: 'Inès', rating: 3.5 }]);
+  expect(files.size).toBe(0);
+});
+
+test('a cancelled pick does nothing, and a file over 1 MB is refused unread', async () => {
+  await launch();
+  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await tap('Import CSV');
+  sees('No players yet');
+  reads.length = 0;
+  await pick('x'.repeat(1024 * 1024 + 1));
+  sees(/larger than 1 MB/);
+  expect(reads).toEqual([]);
+});
+
+test('an export goes to the share sheet, and Erase all data removes it with every key', async () => {
+  await launch({ players: [zoe], archived: pastSessions(makePlayers(24), 1) });
+  await tap('Export CSV');
+  await tap('Export CSV');
+  const [uri, options] = shareAsync.mock.calls[1];
+  expect(options.mimeType).toBe('text/csv');
+  expect(files.get(uri).toString()).toContain(`Zoë,,zoe@example.com,"'+44 7700 900101"`);
+
+  await tab('Settings');
+  await tap('Erase all data');
+  expect(screen.getByRole('button', { name: 'Erase' })).toBeDisabled();
+  await type('Type ERASE to confirm', 'erase');
+  await tap('Erase');
+  expect([files.size, store.values.size]).toEqual([0, 0]);
+  await tab('History');
+  sees('No sessions yet');
+});
+
+test('Call, Text and E-mail open their links', async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await launch({ players: [zoe] });
+  await tap(/Zoë/);
+  for (const way of ['Call', 'Text', 'E-mail']) await tap(way);
+  expect(openURL.mock.calls.flat()).toEqual(['tel:+447700900101', 'sms:+447700900101', 'mailto:zoe@example.com']);
+});
+
+test('a failed save keeps the change, says so until it is saved, and can be retried', async () => {
+  await launch();
+  store.rejectWrites = true;
+  await tap('Add');
+  await type('Name', 'Sam');
+  await tap('Save');
+  sees('Could not save; try again');
+  sees('default (3.0)');
+  await wait(10_000);
+  sees(/Changes are not saved/);
+
+  await tap('Save now');
+  store.rejectWrites = false;
+  await tap('Retry');
+  expect(screen.queryByText(/Changes are not saved/)).toBeNull();
+  expect(stored('players')).toMatchObject([{ name: 'Sam' }]);
+});
+
+test('damaged data is named, and the app goes on with the rest once it is kept aside', async () => {
+  await launchStored({ ...storedClub({ players: [zoe] }), groups: '{' });
+  sees('Groups: what is stored is damaged.');
+  await tap('Try again');
+  await tap('Keep it aside and go on');
+  sees('Zoë');
+  expect([...store.values.values()]).toContain('{');
+});
+
+test('a fault in one view is contained', async () => {
+  const players = makePlayers(4);
+  await launch({ players, sessions: [playSession(players, { courts: 1 })] });
+  const report = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const stats = jest.spyOn(engine, 'sessionStats').mockImplementation(() => {
+    throw new Error('A fault');
+  });
+  await tap('Stats');
+  sees('This screen stopped working');
+  stats.mockRestore();
+  await tap('Try again');
+  sees('Ada Quill');
+  report.mockReset();
+});

@@ -1,0 +1,54 @@
+// Stand-ins for what needs a phone. Each follows the library's source for the calls that the app makes.
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const { MemoryStore } = require('../support/memoryStore');
+  return { __esModule: true, default: new MemoryStore() };
+});
+jest.mock('expo-file-system', () => require('./fileSystem'));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Error: 'error' },
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-av', () => ({
+  Audio: {
+    setAudioModeAsync: jest.fn(async () => {}),
+    Sound: { createAsync: jest.fn(async () => ({ sound: { setOnPlaybackStatusUpdate: () => {} } })) },
+  },
+}));
+jest.mock('expo-crypto', () => {
+  const random = require('../../src/utils/random').randomFromSeed(1);
+  return {
+    randomUUID: () => require('../support/clubs').idFrom(random),
+    getRandomValues: (array) => array.map(() => random() * 2 ** 32),
+  };
+});
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// Nothing has a size under Jest, so a list is given a tall window and short rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(2000),
+    measureFirstChildLayout: box(2000),
+    measureItemLayout: box(60),
+  };
+});
+
+let consoleError;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-05T19:00:00Z') });
+  jest.clearAllMocks();
+  consoleError = jest.spyOn(console, 'error');
+});
+
+afterEach(() => {
+  expect(consoleError).not.toHaveBeenCalled();
+});

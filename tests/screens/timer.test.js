@@ -1,0 +1,82 @@
+import { Audio } from 'expo-av';
+import { notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import * as wording from '../../src/components/session/wording';
+import { makePlayers, playSession } from '../support/clubs';
+import { launch, restart, screen, sees, tab, tap, wait } from './phone';
+
+const players = makePlayers(8);
+const clocks = () => screen.getAllByText(/^(\d+:\d\d|Time is up)$/).map(({ props }) => props.children);
+/** The clock moves while no JavaScript timer runs, as in the background. */
+const jump = (ms) => jest.setSystemTime(Date.now() + ms);
+
+async function started(settings) {
+  await launch({ players, settings, sessions: [playSession(players, { courts: 2, gameMinutes: 1 })] });
+  await tap('Start timer');
+}
+
+test('it counts down, pauses and resets, and holds the screen on only while it runs', async () => {
+  await started();
+  await wait(10_000);
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await tap('Pause');
+  await wait(30_000);
+  expect(clocks()).toEqual(['0:50', '0:50']);
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+
+  await tap(/Court 2. Start this clock/);
+  await wait(5000);
+  expect(clocks()).toEqual(['0:50', '0:45']);
+  await tap('Reset');
+  expect(clocks()).toEqual(['1:00', '1:00']);
+});
+
+test('a tick draws nothing but the clock', async () => {
+  await started();
+  const cardDrawn = jest.spyOn(wording, 'gameSentence');
+  await wait(3000);
+  sees('0:57');
+  expect(cardDrawn).not.toHaveBeenCalled();
+  await tap('Pause');
+  expect(cardDrawn).toHaveBeenCalled();
+});
+
+test.each([true, false])('at zero, on another tab, it rings once for both courts; sound: %s', async (timerSound) => {
+  await started({ timerSound });
+  await tab('Settings');
+  await wait(59_000);
+  expect(notificationAsync).not.toHaveBeenCalled();
+  await wait(20_000);
+  expect(notificationAsync).toHaveBeenCalledTimes(8);
+  expect(Audio.Sound.createAsync).toHaveBeenCalledTimes(timerSound ? 1 : 0);
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+test('it keeps time in the background, and long after zero says so without ringing', async () => {
+  await started();
+  jump(40_000);
+  await wait(250);
+  expect(clocks()).toEqual(['0:20', '0:20']);
+  jump(600_000);
+  await wait(250);
+  expect(clocks()).toEqual(['Time is up', 'Time is up']);
+  expect(notificationAsync).not.toHaveBeenCalled();
+});
+
+test('it rings after a restart, and shows a restart after zero that time is up', async () => {
+  await started();
+  await restart(50_000);
+  await wait(15_000);
+  await restart(1000);
+  await wait(5000);
+  sees('Time is up');
+  expect(Audio.Sound.createAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a clock set back shows no more than the game’s length', async () => {
+  await started();
+  jump(-3_600_000);
+  await wait(250);
+  expect(clocks()).toEqual(['1:00', '1:00']);
+});
