@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { lookupsFor } from '../club/lookups';
+import { useShallow } from 'zustand/react/shallow';
+import { lookupsFor, lookupsOf } from '../club/lookups';
 import { useClub } from '../context/ClubContext';
 
 export const usePlayers = () => useClub((club) => club.players);
@@ -13,4 +14,10 @@ export function useLookups() {
   const players = usePlayers();
   const defaultRating = useDefaultRating();
   return useMemo(() => lookupsFor(players, defaultRating), [players, defaultRating]);
+}
+
+/** A `nameOf` for just these players. A change to anyone else on the roster renders nothing. */
+export function useNamesOf(ids) {
+  const names = useClub(useShallow((club) => ids.map(lookupsOf(club).nameOf)));
+  return (id) => names[ids.indexOf(id)];
 }

@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 import { useClub } from '../context/ClubContext';
 import { currentOf, isTicking } from '../engine';
 import { holdScreenOn, ringAlarm } from '../services/alarm';
+import { onTick } from '../services/ticker';
 import { useActiveSession } from './useSession';
 
-const CHECK_EVERY_MS = 250;
 // Courts that end within this time of each other share one alarm, which is about as long.
 const ALARM_MS = 3000;
 // After a longer spell in the background the game is long over, and the clock alone says so.
@@ -38,9 +38,9 @@ export function useTimerAlarm() {
       ticking = tickingAt(now);
       setAnyTicking(ticking.length > 0);
     }
-    const interval = setInterval(check, CHECK_EVERY_MS);
+    const stopChecking = onTick(check);
     return () => {
-      clearInterval(interval);
+      stopChecking();
       // A change to the round between two checks must not swallow an alarm that has just come due.
       check();
     };

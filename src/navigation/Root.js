@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo } from 'react';
 import { ToastOutlet } from '../components/ui/ToastOutlet';
@@ -14,12 +14,12 @@ import { PreviewScreen } from '../screens/PreviewScreen';
 import { SetupCourtsScreen } from '../screens/SetupCourtsScreen';
 import { SetupPlayersScreen } from '../screens/SetupPlayersScreen';
 import { StartupScreen } from '../screens/StartupScreen';
-import { linking, showApp } from '../services/host';
-import { guardedLayout } from './guardedLayout';
+import { listenForBack, showApp, STACK_OPTIONS } from '../services/host';
+import { frameScreen } from './frameScreen';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
-const OPTIONS = { headerShown: false };
+const OPTIONS = { ...STACK_OPTIONS, headerShown: false };
 const FIXED_TITLE = { enabled: false };
 
 /** Above the screens, so that it rings whichever is open. */
@@ -34,9 +34,19 @@ function Screens() {
     () => ({ ...DefaultTheme, dark: mode === 'dark', colors: { ...DefaultTheme.colors, background: colors.page } }),
     [mode, colors],
   );
+  const navigation = useNavigationContainerRef();
+  useEffect(() => {
+    function goBack() {
+      const can = navigation.canGoBack();
+      if (can) navigation.goBack();
+      return can;
+    }
+    return listenForBack(goBack);
+  }, [navigation]);
+
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={FIXED_TITLE}>
-      <Stack.Navigator screenOptions={OPTIONS} screenLayout={guardedLayout}>
+    <NavigationContainer theme={theme} ref={navigation} documentTitle={FIXED_TITLE}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={frameScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="PlayerEdit" component={PlayerEditScreen} />
         <Stack.Screen name="Paste" component={PasteScreen} />

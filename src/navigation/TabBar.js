@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
@@ -8,9 +9,25 @@ import { RADIUS, SPACE } from '../styles/theme';
 
 const RAISED_TAB = 'Session';
 
+const PRELOAD_EVERY_MS = 400;
+
+/** Draws the unvisited tabs one by one, soon after the start, so that the first visit is as quick as any other. */
+function usePreloadedTabs(navigation) {
+  useEffect(() => {
+    const { routeNames } = navigation.getState();
+    const preload = (name) => {
+      const { routes, index } = navigation.getState();
+      if (routes[index].name !== name) navigation.preload(name);
+    };
+    const timeouts = routeNames.map((name, place) => setTimeout(preload, (place + 1) * PRELOAD_EVERY_MS, name));
+    return () => timeouts.forEach(clearTimeout);
+  }, [navigation]);
+}
+
 export function TabBar({ state, navigation }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  usePreloadedTabs(navigation);
 
   const tab = ({ key, name }, index) => {
     const selected = index === state.index;

@@ -8,6 +8,7 @@ import {
   RATING,
 } from '../config/limits.js';
 import { exceedsBytes } from '../utils/bytes.js';
+import { jsonOf } from '../utils/json.js';
 import { clamp, tenths } from '../utils/numbers.js';
 import { formatNumber, formatRating } from '../utils/words.js';
 import { findByName, tidyLine, withoutInvisibles } from './names.js';
@@ -108,7 +109,7 @@ export function rosterRefusal(players) {
   if (players.length > MAX_ROSTER_PLAYERS) {
     return `The roster holds at most ${formatNumber(MAX_ROSTER_PLAYERS)} players. Delete some first.`;
   }
-  const tooBig = exceedsBytes(JSON.stringify(players), MAX_COLLECTION_BYTES);
+  const tooBig = exceedsBytes(jsonOf(players), MAX_COLLECTION_BYTES);
   return tooBig
     ? `The roster would pass ${MAX_COLLECTION_BYTES / 1e6} MB. Delete some players, or shorten notes.`
     : null;

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { HeaderCard } from '../components/layout/HeaderCard';
 import { Screen } from '../components/layout/Screen';
 import { Page } from '../components/layout/Scrolling';
@@ -23,7 +23,8 @@ const PlayerRow = memo(function PlayerRow({ player, onOpen }) {
 });
 
 export function PlayersScreen({ navigation }) {
-  const players = usePlayers();
+  // Sorting a big roster again must not hold up the tap that saved a player.
+  const players = useDeferredValue(usePlayers());
   const defaultRating = useDefaultRating();
   const { pickFile, exportFile } = useRosterFiles();
   const [byRating, setByRating] = useState(false);

@@ -89,7 +89,6 @@ function Preview({ session, navigation }) {
 
 export function PreviewScreen({ navigation }) {
   const session = useActiveSession();
-  // The browser's Forward button can come back here after the session has ended.
-  if (!session) return <Screen title="No session is running" onBack={navigation.goBack} />;
-  return <Preview session={session} navigation={navigation} />;
+  // Ending the session empties this screen a moment before it closes.
+  return session ? <Preview session={session} navigation={navigation} /> : null;
 }

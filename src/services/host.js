@@ -8,5 +8,9 @@ export const showApp = hideAsync;
 /** Resolves once this copy of the app alone may write. */
 export async function claimStorage() {}
 
-/** Navigation needs no link to a browser's history. */
-export const linking = undefined;
+/** Navigation and each modal hear the system's Back by themselves. */
+export function listenForBack() {}
+
+// The system looks after a covered screen.
+export const STACK_OPTIONS = {};
+export const COVERED_STYLE = null;

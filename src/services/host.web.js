@@ -1,11 +1,11 @@
 // The browser's twin of host.js: offline use, one tab at a time, and the Back button.
-import { enableScreens } from 'react-native-screens';
 
 const LOCK = 'pickleball-session-organiser';
+const AFTER_PAINT_MS = 100;
 const CONTROLS = '[role=button], [role=tab], [role=checkbox], [role=switch], [role=radio]';
 
 /** A page changes at once, with no transition, so the second half of a double tap would press whatever is there now. */
-function ignoreStrayDoubleTaps() {
+export function prepareHost() {
   let firstControl = null;
   const judge = (event) => {
     const control = event.target.closest(CONTROLS);
@@ -13,12 +13,6 @@ function ignoreStrayDoubleTaps() {
     else if (control !== firstControl) event.stopPropagation();
   };
   document.addEventListener('click', judge, true);
-}
-
-export function prepareHost() {
-  // Takes the tabs that are not in front out of the page, and so out of the keyboard's reach.
-  enableScreens();
-  ignoreStrayDoubleTaps();
 }
 
 export function showApp() {
@@ -44,9 +38,30 @@ export function claimStorage(onElsewhere) {
   });
 }
 
-/** Back closes a screen and not the app. The address never changes, so a reload works on any static server. */
-export const linking = {
-  prefixes: [],
-  getStateFromPath: () => undefined,
-  getPathFromState: () => window.location.pathname,
-};
+/**
+ * Makes the browser's Back close a sheet or a screen, and leave the app only when `goBack` returns false.
+ * One spare history entry catches it. The address never changes, so a reload works on any static server.
+ */
+export function listenForBack(goBack) {
+  const addSpare = () => window.history.state?.spare || window.history.pushState({ spare: true }, '');
+  // Browsers skip an entry that was added without a tap.
+  const onTap = () => window.history.state?.spare || setTimeout(addSpare, AFTER_PAINT_MS);
+  function onBack({ state }) {
+    if (state?.spare) return;
+    const modal = document.querySelector('[aria-modal=true]');
+    modal?.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape', bubbles: true }));
+    if (modal || goBack()) addSpare();
+    else window.history.back();
+  }
+  document.addEventListener('click', onTap, true);
+  window.addEventListener('popstate', onBack);
+  return () => {
+    document.removeEventListener('click', onTap, true);
+    window.removeEventListener('popstate', onBack);
+  };
+}
+
+// The stack would hide a covered screen with `display: none`. Its list would then measure every row as zero high and
+// draw hundreds of them. So it stays laid out, and the browser is told to skip it, for the keyboard too.
+export const STACK_OPTIONS = { presentation: 'transparentModal' };
+export const COVERED_STYLE = { contentVisibility: 'hidden' };

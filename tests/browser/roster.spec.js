@@ -24,6 +24,7 @@ test('Cancel discards, and the browser’s Back asks first', async ({ app, page 
   await app.open({ players: [sam] });
   await app.tap(/^Sam/);
   await app.field('Name').fill('Samuel');
+  await page.waitForFunction(() => window.history.state);
   await page.goBack();
   await app.answer('Keep editing');
   await expect(app.field('Name')).toHaveValue('Samuel');

@@ -85,7 +85,7 @@ test('undo asks before losing scores, and brings back the last round’s', async
   await app.answer('Undo');
   await app.sees('Round 1');
   await expect(scoreBoxes(app).first()).toHaveValue('11');
-  await expect(app.button(/Pause this clock/)).toHaveCount(2);
+  await expect(app.button(/Pause the clock/)).toHaveCount(2);
 });
 
 test('a double tap on Next round or Confirm makes one round, and presses nothing else', async ({ app }) => {
@@ -139,4 +139,17 @@ test('at zero the timer vibrates and plays its sound, on any tab', async ({ app,
   await app.tab('Settings');
   await page.clock.setFixedTime(1e12 + 60_000);
   await expect.poll(() => page.evaluate(() => window.heard.sort())).toEqual(['sound', ...Array(8).fill('vibration')]);
+});
+
+test('the browser’s Back closes a sheet, then the screen under it, and keeps the preview', async ({ app, page }) => {
+  await live(app, 8, { courts: 2 });
+  await app.tap('Next round');
+  await app.tap('Players');
+  await page.waitForFunction(() => window.history.state);
+  await page.goBack();
+  await expect(app.button('Close')).toBeHidden();
+  await app.sees('Round 2 preview');
+  await page.goBack();
+  await app.sees('Round 1');
+  expect((await app.stored('sessions'))[0].rounds).toHaveLength(2);
 });

@@ -25,7 +25,7 @@ test('it counts down, pauses and resets, and holds the screen on only while it r
   expect(clocks()).toEqual(['0:50', '0:50']);
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 
-  await tap(/Court 2. Start this clock/);
+  await tap('Start the clock on Court 2');
   await wait(5000);
   expect(clocks()).toEqual(['0:50', '0:45']);
   await tap('Reset');

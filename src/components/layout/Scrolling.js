@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../styles/theme';
@@ -9,6 +9,11 @@ import { Stack } from '../ui/Stack';
 const SCROLLING = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 };
 // A filtered list must not try to keep its old first row in view.
 const FREE_POSITION = { disabled: true };
+// FlashList measures its first rows two at a time, with a pass of layout for each pair.
+const FIRST_ROWS = { initialDrawBatchSize: 6 };
+const NO_ROWS = [];
+// Pixels of rows drawn beyond the screen. Each is work for the tap or keystroke that changes the list.
+const DRAW_AHEAD = 150;
 
 function usePadding() {
   const { bottom } = useSafeAreaInsets();
@@ -18,8 +23,10 @@ function usePadding() {
 /** Scrolls back to the top whenever `topOn` changes. */
 export function Page({ topOn, children, ...props }) {
   const view = useRef(null);
+  const shown = useRef(topOn);
   useEffect(() => {
-    if (topOn) view.current.scrollTo({ y: 0, animated: false });
+    if (topOn !== shown.current) view.current.scrollTo({ y: 0, animated: false });
+    shown.current = topOn;
   }, [topOn]);
   return (
     <ScrollView ref={view} contentContainerStyle={[usePadding(), styles.page]} {...SCROLLING} {...props}>
@@ -41,10 +48,15 @@ function Cell({ onLayout, index: _index, ...props }) {
 }
 
 /** A list of any length. Its header scrolls away with it, so large text never leaves the rows without room. */
-export function List({ header, titles, footer, ...props }) {
+export function List({ header, titles, footer, data, ...props }) {
+  // The header answers the tap that opened the list, and the rows follow.
+  const opened = useDeferredValue(true, false);
   return (
     <FlashList
       contentContainerStyle={usePadding()}
+      data={opened ? data : NO_ROWS}
+      overrideProps={FIRST_ROWS}
+      drawDistance={DRAW_AHEAD}
       CellRendererComponent={Cell}
       maintainVisibleContentPosition={FREE_POSITION}
       ListHeaderComponent={

@@ -1,8 +1,11 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { findByName, searchPlayers, tidyLine } from '../../roster';
 import { List } from '../layout/Scrolling';
 import { SearchBox } from '../ui/Field';
 import { Row } from '../ui/Stack';
+
+// The offer to add a name comes after the matches, where nobody would find it in a longer list.
+const FEW_MATCHES = 20;
 
 const asFound = (players) => players;
 const keyOf = (item) => item.id;
@@ -22,13 +25,12 @@ export function PlayerSearchList({
   ...props
 }) {
   const [typed, setTyped] = useState('');
-  // The letter shows at once, and the rows follow.
-  const query = tidyLine(useDeferredValue(typed));
+  const searchBox = useRef(null);
+  const query = tidyLine(typed);
   const matches = useMemo(() => searchPlayers(players, query), [players, query]);
   const items = useMemo(() => arrange(matches), [arrange, matches]);
   const nothingFound = !matches.length;
-  // Nobody scrolls past a long list for the offer, so the search for a namesake can wait until the list is short.
-  const isNewName = query && matches.length <= 20 && !findByName(matches, query);
+  const isNewName = query && matches.length <= FEW_MATCHES && !findByName(matches, query);
 
   return (
     <List
@@ -38,12 +40,12 @@ export function PlayerSearchList({
         <>
           {header}
           <Row>
-            <SearchBox label={label} value={typed} onChangeText={setTyped} />
+            <SearchBox ref={searchBox} label={label} onSearch={setTyped} />
             {besideSearch}
           </Row>
         </>
       }
-      footer={isNewName ? renderNewName({ name: query, nothingFound, clear: () => setTyped('') }) : footer}
+      footer={isNewName ? renderNewName({ name: query, nothingFound, clear: () => searchBox.current.clear() }) : footer}
       {...props}
     />
   );

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
-import { themedStyles } from '../../context/ThemeContext';
+import { themedStyles, useTheme } from '../../context/ThemeContext';
 import { SPACE } from '../../styles/theme';
 import { formatRating } from '../../utils/words';
+import { BelowFold } from '../layout/BelowFold';
 import { Card } from '../ui/Card';
 import { Badge } from '../ui/Pills';
 import { Row } from '../ui/Stack';
@@ -32,9 +33,16 @@ export function CourtCard({ name, minRating, sentence, corner, teamA, teamB }) {
   );
 }
 
-/** Courts one under another on a phone, and side by side on a tablet. */
-export function CourtGrid({ children }) {
-  return <View style={useStyles().grid}>{children}</View>;
+/** Courts one under another on a phone, and side by side on a tablet. Those out of view follow a new `version` late. */
+export function CourtGrid({ version = true, children }) {
+  const styles = useStyles();
+  const inView = useTheme().isTablet ? 6 : 4;
+  return (
+    <View style={styles.grid}>
+      {children.slice(0, inView)}
+      {children.length > inView && <BelowFold version={version}>{children.slice(inView)}</BelowFold>}
+    </View>
+  );
 }
 
 const useStyles = themedStyles(({ colors, isTablet }) => ({

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { themedStyles } from '../../context/ThemeContext';
 import { MAX_SCORE } from '../../config/limits';
-import { winnerOf } from '../../engine';
-import { useLookups } from '../../hooks/useLookups';
+import { playersIn, winnerOf } from '../../engine';
+import { useNamesOf } from '../../hooks/useLookups';
 import { wholeNumberIn } from '../../utils/numbers';
 import { Input } from '../ui/Field';
 import { Icon } from '../ui/Icon';
@@ -38,7 +38,7 @@ function ScoreBox({ label, score, won, onChange }) {
 export const GameCard = memo(function GameCard(props) {
   const { game, roundIndex, courtName, minRating, scoring, onScore, gameMinutes, onSubstitute } = props;
   const styles = useStyles();
-  const { nameOf } = useLookups();
+  const nameOf = useNamesOf(playersIn(game));
 
   function team(side) {
     const [ids, score, won] = [game[`team${side}`], game[`score${side}`], winnerOf(game) === side];

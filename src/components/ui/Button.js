@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../styles/theme';
 import { Icon } from './Icon';
@@ -14,7 +15,16 @@ const TONES = {
 };
 
 /** `grow` shares a row's spare width, `small` suits a dense row, and `stacked` puts the icon over the title. */
-export function Button({ title, icon, variant = 'primary', grow, small, stacked, style, ...props }) {
+export const Button = memo(function Button({
+  title,
+  icon,
+  variant = 'primary',
+  grow,
+  small,
+  stacked,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const size = stacked ? 'stacked' : small ? 'small' : 'full';
   return (
@@ -29,16 +39,16 @@ export function Button({ title, icon, variant = 'primary', grow, small, stacked,
       </Txt>
     </Touch>
   );
-}
+});
 
-export function IconButton({ icon, tone = 'muted', filled, ...props }) {
+export const IconButton = memo(function IconButton({ icon, tone = 'muted', filled, ...props }) {
   const styles = useStyles();
   return (
     <Touch style={[styles.button, filled ? styles.ghost : styles.bare]} {...props}>
       <Icon name={icon} tone={tone} size={22} />
     </Touch>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   button: {

@@ -1,3 +1,4 @@
+import { startTransition, useImperativeHandle, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../styles/theme';
@@ -64,8 +65,16 @@ export function StepperField({ label, onStep, after, ...props }) {
   );
 }
 
-export function SearchBox({ label, value, onChangeText }) {
+/** Keeps its own text, so that a letter shows at once and the results follow. `ref.current.clear()` empties it. */
+export function SearchBox({ label, onSearch, ref }) {
   const styles = useStyles();
+  const [value, setValue] = useState('');
+  function onChangeText(text) {
+    setValue(text);
+    startTransition(() => onSearch(text));
+  }
+  useImperativeHandle(ref, () => ({ clear: () => onChangeText('') }));
+
   return (
     <View style={styles.search}>
       <Input

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useTheme } from '../../context/ThemeContext';
 
@@ -44,9 +45,9 @@ const GLYPHS = {
   warning: 'alert',
 };
 
-export function Icon({ name, tone = 'text', size = 20 }) {
+export const Icon = memo(function Icon({ name, tone = 'text', size = 20 }) {
   const { colors } = useTheme();
   // The fixed box keeps the layout still while the font loads.
   const box = { width: size, height: size, lineHeight: size };
   return <MaterialCommunityIcons name={GLYPHS[name]} size={size} color={colors[tone]} style={box} aria-hidden />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../styles/theme';
@@ -5,7 +6,7 @@ import { Row } from './Stack';
 import { Touch } from './Touch';
 import { Txt } from './Txt';
 
-export function Badge({ text, tone = 'info', kind = 'caption' }) {
+export const Badge = memo(function Badge({ text, tone = 'info', kind = 'caption' }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -15,7 +16,7 @@ export function Badge({ text, tone = 'info', kind = 'caption' }) {
       </Txt>
     </View>
   );
-}
+});
 
 export function Chip({ text, selected, role = 'button', ...props }) {
   const styles = useStyles();

@@ -1,12 +1,13 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 
 /** All text. `kind` is a step of the type scale, `tone` a colour, and `level` makes it a heading. */
-export function Txt({ kind = 'body', tone = 'text', level, style, ...props }) {
+export const Txt = memo(function Txt({ kind = 'body', tone = 'text', level, style, ...props }) {
   const styles = useStyles();
   const heading = level && { role: 'heading', 'aria-level': level };
   return <Text style={[styles.base, styles[kind], styles[tone], style]} {...heading} {...props} />;
-}
+});
 
 const useStyles = themedStyles(({ type, colors }) => ({
   // Text wraps and is never cut short, so names that differ only at the end stay apart.

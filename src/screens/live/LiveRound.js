@@ -25,7 +25,7 @@ export function LiveRound({ session, round, onSubstitute }) {
       {empty.map((notice) => (
         <Banner key={notice.court.id} tone="warning" text={emptyCourtSentence(notice)} />
       ))}
-      <CourtGrid>
+      <CourtGrid version={[round.index, ...round.games.map((game) => game.timerStartedAt)].join()}>
         {round.games.map((game) => {
           const { name, minRating } = courtOf(session, round, game);
           return (

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { HeaderCard } from '../../components/layout/HeaderCard';
 import { Screen } from '../../components/layout/Screen';
 import { Page } from '../../components/layout/Scrolling';
@@ -15,7 +16,7 @@ import { LiveSheet } from './LiveSheet';
 import { OffCourt } from './OffCourt';
 import { UndoButton } from './UndoButton';
 
-function TimerButtons() {
+const TimerButtons = memo(function TimerButtons() {
   const { startTimers, pauseTimers, resetTimers } = useSessionActions();
   return (
     <Row wrap>
@@ -24,17 +25,11 @@ function TimerButtons() {
       <Button small grow variant="onHeader" icon="reset" title="Reset" onPress={resetTimers} />
     </Row>
   );
-}
+});
 
-export function LiveSession({ session, navigation }) {
+const LiveActions = memo(function LiveActions({ blocker, navigation, onShow }) {
   const { openPreview } = useSessionActions();
-  const [sheet, setSheet] = useState(null);
-  const round = currentOf(session);
-  const blocker = whyNoRound(session);
-  const show = (kind) => () => setSheet({ kind });
-  const substitute = useCallback((courtId) => setSheet({ kind: 'substitute', courtId }), []);
-
-  const footer = (
+  return (
     <>
       {blocker && (
         <Txt kind="smallLabel" tone="warning" role="status">
@@ -42,9 +37,9 @@ export function LiveSession({ session, navigation }) {
         </Txt>
       )}
       <Row wrap gap="xs">
-        <Button stacked variant="ghost" icon="addPlayer" title="Players" onPress={show('players')} />
-        <Button stacked variant="ghost" icon="stats" title="Stats" onPress={show('stats')} />
-        <Button stacked variant="ghost" icon="fair" title="Playing time" onPress={show('playingTime')} />
+        <Button stacked variant="ghost" icon="addPlayer" title="Players" onPress={() => onShow('players')} />
+        <Button stacked variant="ghost" icon="stats" title="Stats" onPress={() => onShow('stats')} />
+        <Button stacked variant="ghost" icon="fair" title="Playing time" onPress={() => onShow('playingTime')} />
         <Button
           grow
           title="Next round"
@@ -54,32 +49,51 @@ export function LiveSession({ session, navigation }) {
       </Row>
     </>
   );
+});
 
+const LivePage = memo(function LivePage({ session, onShow }) {
+  const round = currentOf(session);
+  const substitute = useCallback((courtId) => onShow('substitute', courtId), [onShow]);
   return (
-    <Screen footer={footer}>
-      {/* A new round starts at the top, at its first court. */}
-      <Page topOn={round?.index}>
-        <HeaderCard
-          eyebrow={`Live · ${countOf(activeIn(session).length, 'player')}`}
-          title={round ? `Round ${round.index}` : 'Session'}
-          action={<EndSessionButton session={session} variant="onHeader" />}
-        >
-          {round && <TimerButtons />}
-        </HeaderCard>
-        {round ? (
-          <LiveRound session={session} round={round} onSubstitute={substitute} />
-        ) : (
-          <EmptyState icon="session" title="No round yet" text="Tap Next round to see the first pairings." />
+    // A new round starts at the top, at its first court.
+    <Page topOn={round?.index}>
+      <HeaderCard
+        eyebrow={`Live · ${countOf(activeIn(session).length, 'player')}`}
+        title={round ? `Round ${round.index}` : 'Session'}
+        action={<EndSessionButton session={session} variant="onHeader" />}
+      >
+        {round && <TimerButtons />}
+      </HeaderCard>
+      {round ? (
+        <LiveRound session={session} round={round} onSubstitute={substitute} />
+      ) : (
+        <EmptyState icon="session" title="No round yet" text="Tap Next round to see the first pairings." />
+      )}
+      <OffCourt session={session} />
+      <Row wrap>
+        <Button small grow variant="ghost" icon="courts" title="Courts" onPress={() => onShow('courts')} />
+        {session.scoring && round?.index > 1 && (
+          <Button small grow variant="ghost" icon="scores" title="Earlier scores" onPress={() => onShow('earlier')} />
         )}
-        <OffCourt session={session} />
-        <Row wrap>
-          <Button small grow variant="ghost" icon="courts" title="Courts" onPress={show('courts')} />
-          {session.scoring && round?.index > 1 && (
-            <Button small grow variant="ghost" icon="scores" title="Earlier scores" onPress={show('earlier')} />
-          )}
-          {round && <UndoButton round={round} />}
-        </Row>
-      </Page>
+        {round && <UndoButton round={round} />}
+      </Row>
+    </Page>
+  );
+});
+
+/** Behind a sheet or the preview, the page follows a change after whatever is in front has shown it. */
+function CoverablePage({ session, underSheet, onShow }) {
+  const late = useDeferredValue(session);
+  const inFront = useIsFocused() && !underSheet;
+  return <LivePage session={inFront ? session : late} onShow={onShow} />;
+}
+
+export function LiveSession({ session, navigation }) {
+  const [sheet, setSheet] = useState(null);
+  const show = useCallback((kind, courtId) => setSheet({ kind, courtId }), []);
+  return (
+    <Screen footer={<LiveActions blocker={whyNoRound(session)} navigation={navigation} onShow={show} />}>
+      <CoverablePage session={session} underSheet={Boolean(sheet)} onShow={show} />
       {sheet && <LiveSheet {...sheet} session={session} onClose={() => setSheet(null)} />}
     </Screen>
   );

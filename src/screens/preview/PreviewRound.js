@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { CourtCard, CourtGrid } from '../../components/session/CourtCard';
 import { gameSentence } from '../../components/session/wording';
 import { Card } from '../../components/ui/Card';
@@ -10,8 +10,6 @@ import { useLookups } from '../../hooks/useLookups';
 import { formatRating } from '../../utils/words';
 import { Seat } from './Seat';
 
-// A phone shows no more at once, so the other courts are drawn a moment later.
-const COURTS_IN_VIEW = 4;
 const EVEN_HEIGHTS = { alignItems: 'stretch' };
 
 function benchNote({ gamesPlayed, sitOuts }, resting) {
@@ -21,7 +19,6 @@ function benchNote({ gamesPlayed, sitOuts }, resting) {
 
 export function PreviewRound({ session, round, swapping }) {
   const { nameOf, ratingOf, playerOf } = useLookups();
-  const complete = useDeferredValue(true, round.games.length <= COURTS_IN_VIEW);
   const stats = useMemo(() => new Map(sessionStats(session).map((row) => [row.playerId, row])), [session]);
   const timesTogether = useMemo(() => timesPartnered(session), [session]);
   const anyoneRated = session.participants.some(({ playerId }) => playerOf(playerId)?.rating);
@@ -76,8 +73,8 @@ export function PreviewRound({ session, round, swapping }) {
       <Txt kind="small" tone="muted">
         Tap two players to swap them, or one to let them rest.
       </Txt>
-      <CourtGrid>{(complete ? round.games : round.games.slice(0, COURTS_IN_VIEW)).map(court)}</CourtGrid>
-      {complete && round.sitOutIds.length > 0 && (
+      <CourtGrid version={round}>{round.games.map(court)}</CourtGrid>
+      {round.sitOutIds.length > 0 && (
         <Card title="Sitting out" role="group" aria-label="Sitting out" gap="sm">
           {seats(round.sitOutIds, (id) => benchNote(stats.get(id), round.restIds?.includes(id)))}
         </Card>

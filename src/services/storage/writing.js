@@ -4,14 +4,12 @@ import { endedIn } from '../../club/history.js';
 import { EMPTY_CLUB } from '../../config/defaults.js';
 import { MAX_VALUE_BYTES } from '../../config/limits.js';
 import { exceedsBytes } from '../../utils/bytes.js';
-import { perObject } from '../../utils/perObject.js';
+import { jsonOf } from '../../utils/json.js';
 import { packSession } from './archive.js';
 import { archiveKey, COLLECTIONS, FORMAT_VERSION, isArchiveKey, isOwnKey, VERSION_KEY } from './format.js';
 
 // Characters of ended sessions that stay in `sessions`: a few evenings. Every start reads them, and every score writes them.
 export const RECENT_SESSIONS_SIZE = 64_000;
-
-const sizeOf = perObject((session) => JSON.stringify(session).length);
 
 const succeeds = (promise) =>
   promise.then(
@@ -23,7 +21,7 @@ const succeeds = (promise) =>
 function overflowOf(sessions) {
   const ended = endedIn(sessions);
   let room = RECENT_SESSIONS_SIZE;
-  while (ended.length && (room -= sizeOf(ended.at(-1))) >= 0) ended.pop();
+  while (ended.length && (room -= jsonOf(ended.at(-1)).length) >= 0) ended.pop();
   return ended;
 }
 
@@ -76,7 +74,7 @@ export function createWriter(store, entries) {
     const before = unsaved();
     for (const name of before) {
       const value = name === 'sessions' ? club.sessions.filter(({ id }) => !archivedIds.has(id)) : club[name];
-      if (await succeeds(write(keys[name] ?? name, JSON.stringify(value)))) stored[name] = club[name];
+      if (await succeeds(write(keys[name] ?? name, jsonOf(value)))) stored[name] = club[name];
     }
     const left = unsaved().length;
     // On a full store, a write that shrank may have made room for one that failed.
