@@ -76,6 +76,7 @@ export default defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default-member': 'off',
+      'import/namespace': ['error', { allowComputed: true }],
     },
   },
   {

@@ -6,7 +6,7 @@ import { leadOf, tally } from './tally.js';
 
 const NO_CREDIT = { games: 0, sitOuts: 0, afterRound: 0 };
 
-export const creditOf = (participant) => participant.credits?.at(-1) ?? NO_CREDIT;
+const creditOf = (participant) => participant.credits?.at(-1) ?? NO_CREDIT;
 
 function countersOf(participant, recordOf) {
   const [record, credit] = [recordOf(participant.playerId), creditOf(participant)];

@@ -23,7 +23,7 @@ import {
 import { idsOf, isResting, unitsOf } from './units.js';
 
 /** Active players who are not on court: the bench, and whoever has arrived or returned since Confirm. */
-export function waitingIn(session) {
+function waitingIn(session) {
   const round = currentOf(session);
   const playing = new Set(round ? playingIn(round) : []);
   return activeIn(session).filter(({ playerId }) => !playing.has(playerId));

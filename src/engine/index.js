@@ -11,7 +11,6 @@ export {
   addPlayer,
   addPlayers,
   canLink,
-  idsInRounds,
   linkPartners,
   participantOf,
   partnerInForce,

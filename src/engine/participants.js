@@ -15,8 +15,6 @@ export function partnerInForce(session, playerId) {
   return one?.state === 'active' && partner?.state === 'active' ? partner.playerId : null;
 }
 
-export const idsInRounds = (session) => new Set(countedRounds(session).flatMap(presentIn));
-
 function update(session, playerIds, change) {
   const participants = session.participants.map((one) => (playerIds.includes(one.playerId) ? change(one) : one));
   return dropPreview({ ...session, participants });
@@ -77,6 +75,6 @@ export function unlinkPartners(session, playerId) {
 export function removePlayer(session, playerId) {
   if (!participantOf(session, playerId)) return session;
   const withdrawn = pausePlayer(unlinkPartners(session, playerId), playerId);
-  if (idsInRounds(session).has(playerId)) return withdrawn;
+  if (countedRounds(session).some((round) => presentIn(round).includes(playerId))) return withdrawn;
   return { ...withdrawn, participants: withdrawn.participants.filter((one) => one.playerId !== playerId) };
 }

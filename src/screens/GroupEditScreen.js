@@ -3,7 +3,7 @@ import { readGroupName } from '../club/groups';
 import { DiscardGuard } from '../components/layout/DiscardGuard';
 import { Screen } from '../components/layout/Screen';
 import { PlayerPicker } from '../components/players/PlayerPicker';
-import { AskingButton } from '../components/ui/AskingButton';
+import { DeleteButton } from '../components/ui/AskingButton';
 import { Button } from '../components/ui/Button';
 import { Field } from '../components/ui/Field';
 import { Row } from '../components/ui/Stack';
@@ -12,14 +12,6 @@ import { useToast } from '../context/ToastContext';
 import { useGroups } from '../hooks/useLookups';
 import { useRosterActions } from '../hooks/useRosterActions';
 import { useSelection } from '../hooks/useSelection';
-
-const deleteQuestion = (name) => ({
-  danger: true,
-  icon: 'delete',
-  title: `Delete ${name}?`,
-  text: 'Its players stay on the roster.',
-  confirm: 'Delete',
-});
 
 export function GroupEditScreen({ navigation, route: { params } }) {
   const groups = useGroups();
@@ -52,9 +44,7 @@ export function GroupEditScreen({ navigation, route: { params } }) {
   const footer = (
     <Row wrap gap="md">
       <Txt kind="label" role="status">{`${selected.size} selected`}</Txt>
-      {group && (
-        <AskingButton variant="danger" title="Delete" question={deleteQuestion(group.name)} onConfirm={remove} />
-      )}
+      {group && <DeleteButton subject={group.name} consequence="Its players stay on the roster." onConfirm={remove} />}
       <Button grow title="Save" onPress={save} />
     </Row>
   );

@@ -5,7 +5,7 @@ import { Page } from '../components/layout/Scrolling';
 import { RoundList } from '../components/session/RoundList';
 import { PlayingTimeGrid } from '../components/stats/PlayingTimeGrid';
 import { StatsTable } from '../components/stats/StatsTable';
-import { AskingButton } from '../components/ui/AskingButton';
+import { DeleteButton } from '../components/ui/AskingButton';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Choice } from '../components/ui/Pills';
 import { Txt } from '../components/ui/Txt';
@@ -15,13 +15,6 @@ import { formatDay, formatTime } from '../utils/dates';
 
 const VIEWS = { Rounds: RoundList, Stats: StatsTable, 'Playing time': PlayingTimeGrid };
 const OPTIONS = Object.keys(VIEWS).map((name) => [name, name]);
-const DELETE_QUESTION = {
-  danger: true,
-  icon: 'delete',
-  title: 'Delete this session?',
-  text: 'Its rounds, scores and statistics are deleted for good.',
-  confirm: 'Delete',
-};
 
 function SessionRecord({ session }) {
   const [view, setView] = useState('Rounds');
@@ -59,7 +52,14 @@ export function PastSessionScreen({ navigation, route: { params } }) {
     navigation.goBack();
     deleteSessions([params.id]);
   }
-  const action = <AskingButton small variant="danger" title="Delete" question={DELETE_QUESTION} onConfirm={remove} />;
+  const action = (
+    <DeleteButton
+      small
+      subject="this session"
+      consequence="Its rounds, scores and statistics are deleted for good."
+      onConfirm={remove}
+    />
+  );
 
   return (
     <Screen title="Past session" onBack={navigation.goBack} action={action}>

@@ -4,7 +4,7 @@ import { Screen } from '../components/layout/Screen';
 import { Page } from '../components/layout/Scrolling';
 import { PlayerContacts } from '../components/players/PlayerContacts';
 import { RatingField } from '../components/players/RatingField';
-import { AskingButton } from '../components/ui/AskingButton';
+import { DeleteButton } from '../components/ui/AskingButton';
 import { Button } from '../components/ui/Button';
 import { Card } from '../components/ui/Card';
 import { Field } from '../components/ui/Field';
@@ -13,14 +13,6 @@ import { useToast } from '../context/ToastContext';
 import { useLookups } from '../hooks/useLookups';
 import { usePlayerForm } from '../hooks/usePlayerForm';
 import { useRosterActions } from '../hooks/useRosterActions';
-
-const deleteQuestion = (name) => ({
-  danger: true,
-  icon: 'delete',
-  title: `Delete ${name}?`,
-  text: 'They leave every group and all future rounds. Past rounds show them as “Deleted player”.',
-  confirm: 'Delete',
-});
 
 export function PlayerEditScreen({ navigation, route: { params } }) {
   const player = useLookups().playerOf(params?.playerId);
@@ -73,11 +65,10 @@ export function PlayerEditScreen({ navigation, route: { params } }) {
           <Field label="Notes" multiline autoCorrect {...field('notes')} />
         </Card>
         {player && (
-          <AskingButton
-            variant="danger"
+          <DeleteButton
             icon="delete"
-            title="Delete"
-            question={deleteQuestion(player.name)}
+            subject={player.name}
+            consequence="They leave every group and all future rounds. Past rounds show them as “Deleted player”."
             onConfirm={remove}
           />
         )}

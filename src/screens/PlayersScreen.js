@@ -64,9 +64,9 @@ export function PlayersScreen({ navigation }) {
       action={<Button small icon="add" title="Add" onPress={add} />}
     >
       <Row wrap>
-        <Button stacked grow variant="onHeader" icon="import" title="Import CSV" onPress={importFile} />
-        <Button stacked grow variant="onHeader" icon="paste" title="Paste a list" onPress={paste} />
-        <Button stacked grow variant="onHeader" icon="export" title="Export CSV" onPress={exportFile} />
+        <Button stacked variant="onHeader" icon="import" title="Import CSV" onPress={importFile} />
+        <Button stacked variant="onHeader" icon="paste" title="Paste a list" onPress={paste} />
+        <Button stacked variant="onHeader" icon="export" title="Export CSV" onPress={exportFile} />
       </Row>
     </HeaderCard>
   );

@@ -14,3 +14,6 @@ export function listenForBack() {}
 // The system looks after a covered screen.
 export const STACK_OPTIONS = {};
 export const COVERED_STYLE = null;
+
+/** Props for an input whose value is replaced, not added to, by what is typed. */
+export const SELECT_ON_FOCUS = { selectTextOnFocus: true };

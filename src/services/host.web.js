@@ -65,3 +65,6 @@ export function listenForBack(goBack) {
 // draw hundreds of them. So it stays laid out, and the browser is told to skip it, for the keyboard too.
 export const STACK_OPTIONS = { presentation: 'transparentModal' };
 export const COVERED_STYLE = { contentVisibility: 'hidden' };
+
+// `selectTextOnFocus` selects after a timeout here, which on a slow phone can fall between the two digits of a score.
+export const SELECT_ON_FOCUS = { onFocus: ({ target }) => target.select() };

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { makePlayers, playSession } from '../support/clubs.js';
 import { expect, test } from './organiser.js';
 import { tour } from './tour.js';

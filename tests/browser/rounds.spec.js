@@ -81,7 +81,7 @@ test('undo asks before losing scores, and brings back the last round’s', async
   await app.nextRound();
   await scoreBoxes(app).first().fill('3');
   await app.tap('Undo round 2');
-  await app.sees('Its scores will be lost.');
+  await app.sees('You will lose its scores.');
   await app.answer('Undo');
   await app.sees('Round 1');
   await expect(scoreBoxes(app).first()).toHaveValue('11');

@@ -99,7 +99,7 @@ test('check 12: persistence', async () => {
 test('a stranger joins, and the system’s Back closes a sheet', async () => {
   await live();
   await tap('Players');
-  await type('Search or add a name', 'Zed');
+  await type('Search players', 'Zed');
   await tap('Add “Zed” as a new player');
   sees('Zed joins from round 2');
   await tap('Stats');

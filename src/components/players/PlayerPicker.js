@@ -42,7 +42,7 @@ export function PlayerPicker({ selected, onToggle, onCreated = onToggle, renderO
   return (
     <PlayerSearchList
       players={players}
-      label="Search or add a name"
+      placeholder="Search or add"
       getItemType={typeOf}
       renderItem={renderItem}
       renderNewName={renderNewName}

@@ -19,7 +19,7 @@ export function PlayerSearchList({
   arrange = asFound,
   header,
   besideSearch,
-  label = 'Search players',
+  placeholder = 'Search',
   renderNewName,
   footer,
   ...props
@@ -40,7 +40,7 @@ export function PlayerSearchList({
         <>
           {header}
           <Row>
-            <SearchBox ref={searchBox} label={label} onSearch={setTyped} />
+            <SearchBox ref={searchBox} placeholder={placeholder} onSearch={setTyped} />
             {besideSearch}
           </Row>
         </>

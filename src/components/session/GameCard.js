@@ -23,7 +23,7 @@ function ScoreBox({ label, score, won, onChange }) {
       inputMode="numeric"
       returnKeyType="done"
       placeholder="–"
-      selectTextOnFocus
+      selectOnFocus
       style={[styles.score, won && styles.won]}
       value={String(score ?? '')}
       onChangeText={(text) => onChange(read(text))}
@@ -45,7 +45,7 @@ export const GameCard = memo(function GameCard(props) {
     return (
       <Row>
         <Row wrap fill gap="none" style={styles.team}>
-          <Txt kind="name" aria-hidden>
+          <Txt kind="name" unspoken>
             {nameOf(ids[0])}
           </Txt>
           {props[`linked${side}`] ? (
@@ -53,11 +53,11 @@ export const GameCard = memo(function GameCard(props) {
               <Icon name="link" tone="info" />
             </Row>
           ) : (
-            <Txt tone="muted" aria-hidden>
+            <Txt tone="muted" unspoken>
               &
             </Txt>
           )}
-          <Txt kind="name" aria-hidden>
+          <Txt kind="name" unspoken>
             {nameOf(ids[1])}
           </Txt>
         </Row>

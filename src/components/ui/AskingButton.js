@@ -16,3 +16,9 @@ export function AskingButton({ question, onConfirm, ...props }) {
     </>
   );
 }
+
+/** Asks "Delete `subject`?", and says the `consequence`. */
+export function DeleteButton({ subject, consequence, title = 'Delete', ...props }) {
+  const question = { danger: true, icon: 'delete', title: `Delete ${subject}?`, text: consequence, confirm: 'Delete' };
+  return <AskingButton variant="danger" title={title} question={question} {...props} />;
+}

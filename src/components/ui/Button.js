@@ -64,6 +64,7 @@ const useStyles = themedStyles(({ colors }) => ({
   full: { minHeight: 50, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   small: { paddingHorizontal: 10, paddingVertical: SPACE.xs },
   stacked: {
+    flexGrow: 1,
     flexDirection: 'column',
     gap: 1,
     minWidth: 56,
@@ -71,7 +72,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: 7,
     paddingVertical: SPACE.xs,
   },
-  grow: { flexGrow: 1 },
+  // A full button takes most of the room that it shares with stacked ones.
+  grow: { flexGrow: 10 },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
   secondary: { backgroundColor: colors.infoFill, borderColor: colors.infoFill },
   ghost: { backgroundColor: colors.input, borderColor: colors.border },

@@ -1,13 +1,14 @@
 import { startTransition, useImperativeHandle, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
+import { SELECT_ON_FOCUS } from '../../services/host';
 import { RADIUS, SPACE } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Txt } from './Txt';
 
-export function Input({ invalid, style, ...props }) {
+export function Input({ invalid, selectOnFocus, style, ...props }) {
   const styles = useStyles();
   const { colors, mode } = useTheme();
   return (
@@ -18,6 +19,7 @@ export function Input({ invalid, style, ...props }) {
       keyboardAppearance={mode}
       placeholderTextColor={colors.muted}
       style={[styles.input, props.multiline && styles.multiline, invalid && styles.invalid, style]}
+      {...(selectOnFocus && SELECT_ON_FOCUS)}
       {...props}
     />
   );
@@ -28,7 +30,7 @@ export function Field({ label, name = label, error, hint, before, after, frameSt
   const styles = useStyles();
   return (
     <Stack gap="xs" style={frameStyle}>
-      <Txt kind="smallLabel" tone="muted" aria-hidden>
+      <Txt kind="smallLabel" tone="muted" unspoken>
         {label}
       </Txt>
       <Row>
@@ -52,7 +54,7 @@ export function StepperField({ label, onStep, after, ...props }) {
     <Field
       label={label}
       inputMode="numeric"
-      selectTextOnFocus
+      selectOnFocus
       before={<IconButton filled icon="minus" tone="text" label={`Decrease ${subject}`} onPress={() => onStep(-1)} />}
       after={
         <>
@@ -66,7 +68,7 @@ export function StepperField({ label, onStep, after, ...props }) {
 }
 
 /** Keeps its own text, so that a letter shows at once and the results follow. `ref.current.clear()` empties it. */
-export function SearchBox({ label, onSearch, ref }) {
+export function SearchBox({ placeholder, onSearch, ref }) {
   const styles = useStyles();
   const [value, setValue] = useState('');
   function onChangeText(text) {
@@ -79,8 +81,8 @@ export function SearchBox({ label, onSearch, ref }) {
     <View style={styles.search}>
       <Input
         role="searchbox"
-        aria-label={label}
-        placeholder={label}
+        aria-label="Search players"
+        placeholder={placeholder}
         autoCapitalize="words"
         enterKeyHint="search"
         style={styles.searchInput}

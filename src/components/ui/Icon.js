@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useTheme } from '../../context/ThemeContext';
+import { UNSPOKEN } from './Txt';
 
 const GLYPHS = {
   add: 'plus',
@@ -49,5 +50,5 @@ export const Icon = memo(function Icon({ name, tone = 'text', size = 20 }) {
   const { colors } = useTheme();
   // The fixed box keeps the layout still while the font loads.
   const box = { width: size, height: size, lineHeight: size };
-  return <MaterialCommunityIcons name={GLYPHS[name]} size={size} color={colors[tone]} style={box} aria-hidden />;
+  return <MaterialCommunityIcons name={GLYPHS[name]} size={size} color={colors[tone]} style={box} {...UNSPOKEN} />;
 });

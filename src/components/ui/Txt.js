@@ -2,11 +2,21 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import { themedStyles } from '../../context/ThemeContext';
 
+/** Keeps text from a screen reader. On a phone, Text ignores `aria-hidden` and needs the other two. */
+export const UNSPOKEN = { 'aria-hidden': true, accessible: false, importantForAccessibility: 'no' };
+
 /** All text. `kind` is a step of the type scale, `tone` a colour, and `level` makes it a heading. */
-export const Txt = memo(function Txt({ kind = 'body', tone = 'text', level, style, ...props }) {
+export const Txt = memo(function Txt({ kind = 'body', tone = 'text', level, unspoken, style, ...props }) {
   const styles = useStyles();
   const heading = level && { role: 'heading', 'aria-level': level };
-  return <Text style={[styles.base, styles[kind], styles[tone], style]} {...heading} {...props} />;
+  return (
+    <Text
+      style={[styles.base, styles[kind], styles[tone], style]}
+      {...heading}
+      {...(unspoken && UNSPOKEN)}
+      {...props}
+    />
+  );
 });
 
 const useStyles = themedStyles(({ type, colors }) => ({

@@ -1,4 +1,4 @@
-import { AskingButton } from '../../components/ui/AskingButton';
+import { DeleteButton } from '../../components/ui/AskingButton';
 import { Banner } from '../../components/ui/Banner';
 import { useClubState } from '../../context/ClubContext';
 import { formatDay } from '../../utils/dates';
@@ -30,18 +30,11 @@ export function ArchiveNotices({ archive: { failed, unreadable, fullness }, hist
         />
       )}
       {fullness >= NEARLY_FULL && oldest.length > 0 && (
-        <AskingButton
+        <DeleteButton
           small
-          variant="danger"
-          icon="delete"
           title={`Delete the ${oldest.length} oldest`}
-          question={{
-            danger: true,
-            icon: 'delete',
-            title: `Delete ${countOf(oldest.length, 'session')}?`,
-            text: `Every session up to ${formatDay(oldest[0].startedAt)} is deleted for good.`,
-            confirm: 'Delete',
-          }}
+          subject={countOf(oldest.length, 'session')}
+          consequence={`Every session up to ${formatDay(oldest[0].startedAt)} is deleted for good.`}
           onConfirm={() => deleteSessions(oldest.map(({ id }) => id))}
         />
       )}

@@ -8,7 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
-import { activeIn, currentOf, whyNoRound } from '../../engine';
+import { activeIn, currentOf, previewOf, whyNoRound } from '../../engine';
 import { useSessionActions } from '../../hooks/useSession';
 import { countOf } from '../../utils/words';
 import { LiveRound } from './LiveRound';
@@ -75,7 +75,7 @@ const LivePage = memo(function LivePage({ session, onShow }) {
         {session.scoring && round?.index > 1 && (
           <Button small grow variant="ghost" icon="scores" title="Earlier scores" onPress={() => onShow('earlier')} />
         )}
-        {round && <UndoButton round={round} />}
+        {round && <UndoButton key={round.index} round={round} hasPreview={Boolean(previewOf(session))} />}
       </Row>
     </Page>
   );

@@ -1,17 +1,23 @@
 import { AskingButton } from '../../components/ui/AskingButton';
 import { useToast } from '../../context/ToastContext';
-import { hasScore, isUntouched } from '../../engine';
+import { hasScore, wasTimed } from '../../engine';
 import { useSessionActions } from '../../hooks/useSession';
+import { listOf } from '../../utils/words';
 
 /** Takes back the last Confirm. It asks first only if something would be lost. */
-export function UndoButton({ round }) {
+export function UndoButton({ round, hasPreview }) {
   const { undoConfirm } = useSessionActions();
   const toast = useToast();
-  const question = !isUntouched(round) && {
+  const losses = [
+    round.games.some(hasScore) && 'its scores',
+    round.games.some(wasTimed) && 'its timers',
+    hasPreview && `the preview of round ${round.index + 1}`,
+  ].filter(Boolean);
+  const question = losses.length > 0 && {
     danger: true,
     icon: 'undo',
     title: `Undo round ${round.index}?`,
-    text: `Its ${round.games.some(hasScore) ? 'scores' : 'timers'} will be lost.`,
+    text: `You will lose ${listOf(losses)}.`,
     confirm: 'Undo',
   };
   const undo = () => undoConfirm() && toast(`Round ${round.index} was undone`);

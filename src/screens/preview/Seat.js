@@ -8,6 +8,8 @@ import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS, SPACE } from '../../styles/theme';
 
 const FLIP_MS = 280;
+// A longer name would break in the middle of its words in half a row.
+const HALF_ROW_NAME = 22;
 
 /** Turns a swapped name over. Only the two swapped seats mount it, so a draw pays for no animation. */
 function Flip({ children }) {
@@ -41,7 +43,11 @@ export const Seat = memo(function Seat({ playerId, name, note, linked, selected,
   );
   const label = [name, note, linked && 'fixed partner', selected && 'selected'].filter(Boolean).join(', ');
   return (
-    <Touch label={label} style={[styles.seat, selected && styles.selected]} onPress={() => onTap(playerId)}>
+    <Touch
+      label={label}
+      style={[styles.seat, name.length > HALF_ROW_NAME && styles.wholeRow, selected && styles.selected]}
+      onPress={() => onTap(playerId)}
+    >
       {swapped ? <Flip key={playerId}>{words}</Flip> : words}
     </Touch>
   );
@@ -60,5 +66,6 @@ const useStyles = themedStyles(({ colors, textWidth }) => ({
     borderColor: colors.border,
     backgroundColor: colors.input,
   },
+  wholeRow: { flexBasis: '100%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

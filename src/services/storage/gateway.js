@@ -15,7 +15,7 @@ export async function openStorage(store) {
   if (problems.length) {
     return {
       problems: problems.map(({ name, cause }) => ({ name, cause })),
-      setAside: problems.every(canSetAside) ? () => setAside(store, problems, Date.now()) : null,
+      setAside: problems.every(canSetAside) ? () => setAside(store, { entries, problems }, Date.now()) : null,
     };
   }
 

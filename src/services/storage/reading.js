@@ -1,5 +1,6 @@
 // Opening the store, and setting aside what cannot be opened. Nothing unread is treated as empty, or written over.
 import { EMPTY_CLUB } from '../../config/defaults.js';
+import { succeeds } from '../../utils/promises.js';
 import { COLLECTIONS, decode, FORMAT_VERSION, keptKey, SHAPES, spareKey, VERSION_KEY } from './format.js';
 
 const FRESH = { ...EMPTY_CLUB, [VERSION_KEY]: FORMAT_VERSION };
@@ -39,16 +40,14 @@ export async function readStore(store) {
 export const canSetAside = (problem) => problem.text !== undefined || hasSpare(problem);
 
 /** Copies each value to another key before its own starts afresh. One that cannot be copied stays where it is. */
-export async function setAside(store, problems, now) {
+export async function setAside(store, { entries, problems }, now) {
+  const copy = async ({ key, text }) => typeof text === 'string' && succeeds(store.setItem(keptKey(key, now), text));
+  // Without its roster a group loses its members, so the groups are kept with it.
+  if (problems.some(({ name }) => name === 'players')) await copy(entries.find(({ name }) => name === 'groups'));
+
   for (const problem of problems) {
-    const { name, key, text } = problem;
-    const copied =
-      text !== undefined &&
-      (await store.setItem(keptKey(key, now), text).then(
-        () => true,
-        () => false,
-      ));
-    if (!copied && !hasSpare(problem)) throw new Error(`There is nowhere to keep ${key}`);
-    await store.setItem(copied ? key : spareKey(name), JSON.stringify(FRESH[name]));
+    const copied = await copy(problem);
+    if (!copied && !hasSpare(problem)) throw new Error(`There is nowhere to keep ${problem.key}`);
+    await store.setItem(copied ? problem.key : spareKey(problem.name), JSON.stringify(FRESH[problem.name]));
   }
 }

@@ -5,17 +5,12 @@ import { EMPTY_CLUB } from '../../config/defaults.js';
 import { MAX_VALUE_BYTES } from '../../config/limits.js';
 import { exceedsBytes } from '../../utils/bytes.js';
 import { jsonOf } from '../../utils/json.js';
+import { succeeds } from '../../utils/promises.js';
 import { packSession } from './archive.js';
 import { archiveKey, COLLECTIONS, FORMAT_VERSION, isArchiveKey, isOwnKey, VERSION_KEY } from './format.js';
 
 // Characters of ended sessions that stay in `sessions`: a few evenings. Every start reads them, and every score writes them.
 export const RECENT_SESSIONS_SIZE = 64_000;
-
-const succeeds = (promise) =>
-  promise.then(
-    () => true,
-    () => false,
-  );
 
 /** The ended sessions that no longer fit among the recent ones, oldest first. */
 function overflowOf(sessions) {

@@ -28,7 +28,7 @@ test.each([
   expect(store.traffic.written).toBe(0);
 
   await storage.setAside();
-  expect(keptValues(store)).toEqual([text]);
+  expect(keptValues(store)).toEqual(name === 'players' ? [STORED.groups, text] : [text]);
   expect((await reopen(store)).club.settings.defaultRating).toBe(4);
 });
 
@@ -38,7 +38,7 @@ test('a newer format is not read, and all of it is kept aside', async () => {
   const { problems, setAside } = await openStorage(store);
   expect(problems.map(({ cause }) => cause)).toEqual(Array(5).fill('newer'));
   await setAside();
-  expect(keptValues(store)).toEqual(Object.values(newer));
+  expect(keptValues(store).sort()).toEqual(Object.values(newer).sort());
   expect((await reopen(store)).club.players).toEqual([]);
 });
 

@@ -1,0 +1,5 @@
+export const succeeds = (promise) =>
+  promise.then(
+    () => true,
+    () => false,
+  );
