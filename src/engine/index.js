@@ -26,7 +26,6 @@ export {
   courtOf,
   currentOf,
   dropPreview,
-  gameOf,
   nextRoundNumber,
   playersIn,
   previewOf,
