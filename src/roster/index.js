@@ -17,4 +17,4 @@ export { findByName, initialsOf, nameKey, tidyLine } from './names.js';
 export { planImport } from './planImport.js';
 export { planPaste } from './planPaste.js';
 export { applyRows } from './planRows.js';
-export { searchPlayers, sortByName, sortByRating } from './search.js';
+export { prepareSearch, searchPlayers, sortByName, sortByRating } from './search.js';

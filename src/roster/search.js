@@ -25,6 +25,9 @@ const searchable = perObject(({ name, email, phone }) => ({
 // Numbers are padded so that "Guest 2" comes before "Guest 10".
 const sortKey = perObject(({ name }) => fold(name).replace(/\d+/g, (number) => number.padStart(8, '0')));
 
+/** Does ahead of time the work that the first letter typed would otherwise wait for. */
+export const prepareSearch = (players) => players.forEach(searchable);
+
 /** Those whose name, e-mail or phone has every word of the query. A phone number is found however it is punctuated. */
 export function searchPlayers(players, query) {
   const words = fold(query).split(' ').filter(Boolean);

@@ -1,11 +1,13 @@
-import { useMemo, useRef, useState } from 'react';
-import { findByName, searchPlayers, tidyLine } from '../../roster';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { findByName, prepareSearch, searchPlayers, tidyLine } from '../../roster';
 import { List } from '../layout/Scrolling';
 import { SearchBox } from '../ui/Field';
 import { Row } from '../ui/Stack';
 
 // The offer to add a name comes after the matches, where nobody would find it in a longer list.
 const FEW_MATCHES = 20;
+// Once the list is drawn, and before a thumb can reach the search box.
+const PREPARE_AFTER_MS = 600;
 
 const asFound = (players) => players;
 const keyOf = (item) => item.id;
@@ -29,6 +31,10 @@ export function PlayerSearchList({
   const query = tidyLine(typed);
   const matches = useMemo(() => searchPlayers(players, query), [players, query]);
   const items = useMemo(() => arrange(matches), [arrange, matches]);
+  useEffect(() => {
+    const timeout = setTimeout(prepareSearch, PREPARE_AFTER_MS, players);
+    return () => clearTimeout(timeout);
+  }, [players]);
   const nothingFound = !matches.length;
   const isNewName = query && matches.length <= FEW_MATCHES && !findByName(matches, query);
 

@@ -5,8 +5,21 @@ import { formatRating } from '../../utils/words';
 import { BelowFold } from '../layout/BelowFold';
 import { Card } from '../ui/Card';
 import { Badge } from '../ui/Pills';
-import { Row } from '../ui/Stack';
+import { Row, Stack } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
+
+function Net() {
+  const styles = useStyles();
+  return (
+    <View style={styles.net}>
+      <Txt kind="tiny" tone="muted" unspoken style={styles.versus}>
+        VS
+      </Txt>
+    </View>
+  );
+}
+// One element for every card, which React never draws twice.
+const NET = <Net />;
 
 /** The frame of one game. A screen reader hears its heading as `sentence`. */
 export function CourtCard({ name, minRating, sentence, corner, teamA, teamB }) {
@@ -21,34 +34,45 @@ export function CourtCard({ name, minRating, sentence, corner, teamA, teamB }) {
         <View style={styles.corner}>{corner}</View>
       </Row>
       {teamA}
-      <Row aria-hidden>
-        <View style={styles.net} />
-        <Txt kind="tiny" tone="muted">
-          VS
-        </Txt>
-        <View style={styles.net} />
-      </Row>
+      {NET}
       {teamB}
     </Card>
   );
 }
 
-/** Courts one under another on a phone, and side by side on a tablet. Those out of view follow a new `version` late. */
-export function CourtGrid({ version = true, children }) {
+/**
+ * Courts one under another on a phone, and side by side on a tablet, with `after` below them.
+ * What is out of view follows a new `version` late.
+ */
+export function CourtGrid({ version = true, after, children }) {
   const styles = useStyles();
-  const inView = useTheme().isTablet ? 6 : 4;
+  const inView = useTheme().isTablet ? 8 : 4;
+  const rest = (
+    <>
+      {children.slice(inView)}
+      {after ? <Stack style={styles.after}>{after}</Stack> : null}
+    </>
+  );
   return (
     <View style={styles.grid}>
       {children.slice(0, inView)}
-      {children.length > inView && <BelowFold version={version}>{children.slice(inView)}</BelowFold>}
+      {children.length < inView ? rest : <BelowFold version={version}>{rest}</BelowFold>}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors, isTablet }) => ({
+const useStyles = themedStyles(({ colors, isTablet, textWidth }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.md },
   card: { width: isTablet ? '49%' : '100%', paddingTop: SPACE.sm },
+  after: { width: '100%' },
   name: { letterSpacing: 0.6 },
   corner: { marginLeft: 'auto', maxWidth: '100%' },
-  net: { flex: 1, height: 1, backgroundColor: colors.border },
+  net: {
+    height: 1,
+    marginVertical: textWidth(6),
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.border,
+  },
+  versus: { position: 'absolute', paddingHorizontal: SPACE.sm, backgroundColor: colors.card },
 }));

@@ -5,6 +5,7 @@ import { Banner } from '../../components/ui/Banner';
 import { courtOf, emptyRestrictedCourts, freeCourtOffer, partnerInForce } from '../../engine';
 import { useLookups } from '../../hooks/useLookups';
 import { useSessionActions } from '../../hooks/useSession';
+import { OffCourt } from './OffCourt';
 
 export function LiveRound({ session, round, onSubstitute }) {
   const { nameOf, ratingOf } = useLookups();
@@ -25,7 +26,10 @@ export function LiveRound({ session, round, onSubstitute }) {
       {empty.map((notice) => (
         <Banner key={notice.court.id} tone="warning" text={emptyCourtSentence(notice)} />
       ))}
-      <CourtGrid version={[round.index, ...round.games.map((game) => game.timerStartedAt)].join()}>
+      <CourtGrid
+        after={<OffCourt session={session} />}
+        version={[round.index, ...round.games.map((game) => game.timerStartedAt)].join()}
+      >
         {round.games.map((game) => {
           const { name, minRating } = courtOf(session, round, game);
           return (

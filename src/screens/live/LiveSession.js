@@ -67,9 +67,11 @@ const LivePage = memo(function LivePage({ session, onShow }) {
       {round ? (
         <LiveRound session={session} round={round} onSubstitute={substitute} />
       ) : (
-        <EmptyState icon="session" title="No round yet" text="Tap Next round to see the first pairings." />
+        <>
+          <EmptyState icon="session" title="No round yet" text="Tap Next round to see the first pairings." />
+          <OffCourt session={session} />
+        </>
       )}
-      <OffCourt session={session} />
       <Row wrap>
         <Button small grow variant="ghost" icon="courts" title="Courts" onPress={() => onShow('courts')} />
         {session.scoring && round?.index > 1 && (

@@ -31,8 +31,7 @@ export function PreviewRound({ session, round, swapping }) {
           key={place}
           playerId={id}
           name={nameOf(id)}
-          note={noteOf?.(id)}
-          linked={Boolean(partnerInForce(session, id))}
+          note={[noteOf?.(id), partnerInForce(session, id) && 'fixed partner'].filter(Boolean).join(' · ') || undefined}
           selected={swapping.selectedId === id}
           swapped={swapping.swappedIds.includes(id)}
           onTap={swapping.tap}
@@ -68,17 +67,20 @@ export function PreviewRound({ session, round, swapping }) {
     );
   }
 
+  const bench = round.sitOutIds.length > 0 && (
+    <Card title="Sitting out" role="group" aria-label="Sitting out" gap="sm">
+      {seats(round.sitOutIds, (id) => benchNote(stats.get(id), round.restIds?.includes(id)))}
+    </Card>
+  );
+
   return (
     <>
       <Txt kind="small" tone="muted">
         Tap two players to swap them, or one to let them rest.
       </Txt>
-      <CourtGrid version={round}>{round.games.map(court)}</CourtGrid>
-      {round.sitOutIds.length > 0 && (
-        <Card title="Sitting out" role="group" aria-label="Sitting out" gap="sm">
-          {seats(round.sitOutIds, (id) => benchNote(stats.get(id), round.restIds?.includes(id)))}
-        </Card>
-      )}
+      <CourtGrid version={round} after={bench}>
+        {round.games.map(court)}
+      </CourtGrid>
     </>
   );
 }

@@ -1,7 +1,5 @@
 import { memo, useEffect } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { Icon } from '../../components/ui/Icon';
-import { Row } from '../../components/ui/Stack';
 import { Touch } from '../../components/ui/Touch';
 import { Txt } from '../../components/ui/Txt';
 import { themedStyles } from '../../context/ThemeContext';
@@ -23,17 +21,14 @@ function Flip({ children }) {
 }
 
 /** A player in the preview, on a court or on the bench. */
-export const Seat = memo(function Seat({ playerId, name, note, linked, selected, swapped, onTap }) {
+export const Seat = memo(function Seat({ playerId, name, note, selected, swapped, onTap }) {
   const styles = useStyles();
   const tone = (usual) => (selected ? 'onPrimary' : usual);
   const words = (
     <>
-      <Row gap="xs">
-        {linked && <Icon name="link" tone={tone('info')} size={18} />}
-        <Txt kind="name" tone={tone('text')}>
-          {name}
-        </Txt>
-      </Row>
+      <Txt kind="name" tone={tone('text')}>
+        {name}
+      </Txt>
       {note && (
         <Txt kind="small" tone={tone('muted')}>
           {note}
@@ -41,7 +36,7 @@ export const Seat = memo(function Seat({ playerId, name, note, linked, selected,
       )}
     </>
   );
-  const label = [name, note, linked && 'fixed partner', selected && 'selected'].filter(Boolean).join(', ');
+  const label = [name, note, selected && 'selected'].filter(Boolean).join(', ');
   return (
     <Touch
       label={label}
