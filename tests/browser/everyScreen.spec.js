@@ -64,15 +64,7 @@ for (const [title, viewport, textSize] of [
 }
 
 test('odd names stay plain text on every screen', async ({ app, page }) => {
-  const seen = {};
-  const check = async (name) => {
-    await settle(page);
-    await expect(page.locator('img')).toHaveCount(0);
-    seen[name] = await page.locator('body').innerText();
-  };
-  await page.setViewportSize({ width: 390, height: 2400 });
-  await tour(app, check, { extraNames: ODD_NAMES });
-  for (const screen of [
+  const toVisit = new Set([
     'players',
     'set-up players',
     'preview',
@@ -80,9 +72,18 @@ test('odd names stay plain text on every screen', async ({ app, page }) => {
     'stats',
     'playing time',
     'past session, stats',
-  ]) {
-    for (const name of ODD_NAMES) expect(seen[screen], screen).toContain(name);
-  }
+  ]);
+  const check = async (screen) => {
+    await settle(page);
+    if (toVisit.delete(screen)) {
+      const front = (await app.dialog.count()) ? app.dialog : page.getByRole('main');
+      for (const name of ODD_NAMES) await expect(front, screen).toContainText(name);
+    }
+    await expect(page.locator('img')).toHaveCount(0);
+  };
+  await page.setViewportSize({ width: 390, height: 2400 });
+  await tour(app, check, { extraNames: ODD_NAMES });
+  expect([...toVisit]).toEqual([]);
 });
 
 test('on a tablet, courts sit side by side', async ({ app, page }) => {
