@@ -2,7 +2,7 @@
 import { Refusal } from '../utils/refusal.js';
 import { refreshCounters, relevel } from './counters.js';
 import { accepts, nextRoundCourts } from './courts.js';
-import { activeIn, partnerInForce } from './participants.js';
+import { activeIn, participantOf, partnerInForce } from './participants.js';
 import { gamesPossible } from './preview.js';
 import { countedRounds, courtsIn, currentOf, newGame, playersIn, presentIn, previewOf } from './rounds.js';
 import { hasScore } from './scores.js';
@@ -76,7 +76,7 @@ function stillFits(session, round, ratingOf) {
 export function undoConfirm(session, { ratingOf }) {
   const round = currentOf(session);
   if (!round) return session;
-  const isActive = (id) => activeIn(session).some(({ playerId }) => playerId === id);
+  const isActive = (id) => participantOf(session, id)?.state === 'active';
   const undone = {
     ...dropCurrentRound(session),
     restIds: (round.restIds ?? []).filter(isActive),

@@ -33,5 +33,5 @@ export {
 } from './rounds.js';
 export { hasResult, hasScore, setScore, winnerOf } from './scores.js';
 export { endSession, startSession } from './session.js';
-export { sessionStats } from './stats.js';
+export { sessionStats, statsById } from './stats.js';
 export { isTicking, pauseTimers, remainingMs, resetTimers, startTimers, wasTimed } from './timers.js';

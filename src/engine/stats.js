@@ -35,3 +35,5 @@ export function sessionStats(session) {
     return { playerId, joinedRound, gamesPlayed: games, sitOuts, ...result, distinctPartners: partners.size };
   });
 }
+
+export const statsById = (session) => new Map(sessionStats(session).map((row) => [row.playerId, row]));

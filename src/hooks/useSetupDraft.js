@@ -6,6 +6,7 @@ import { readGameMinutes } from '../club/settings';
 import { useClub } from '../context/ClubContext';
 import { newId } from '../services/ids';
 import { newRandom } from '../services/randomness';
+import { toggled } from '../utils/sets';
 import { useClubChange } from './useClubChange';
 import { useLookups } from './useLookups';
 
@@ -18,11 +19,7 @@ const update = useDraft.setState;
 
 export const clearSetupDraft = () => update(BLANK);
 
-function togglePlayer(id) {
-  const playerIds = new Set(useDraft.getState().playerIds);
-  if (!playerIds.delete(id)) playerIds.add(id);
-  update({ playerIds });
-}
+const togglePlayer = (id) => update(({ playerIds }) => ({ playerIds: toggled(playerIds, id) }));
 
 export function useSetupPlayers() {
   const { playerIds, groupIds } = useDraft();

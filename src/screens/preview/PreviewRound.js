@@ -5,7 +5,7 @@ import { Card } from '../../components/ui/Card';
 import { Badge } from '../../components/ui/Pills';
 import { Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
-import { courtOf, partnerInForce, sessionStats, timesPartnered } from '../../engine';
+import { courtOf, partnerInForce, statsById, timesPartnered } from '../../engine';
 import { useLookups } from '../../hooks/useLookups';
 import { formatRating } from '../../utils/words';
 import { Seat } from './Seat';
@@ -19,7 +19,7 @@ function benchNote({ gamesPlayed, sitOuts }, resting) {
 
 export function PreviewRound({ session, round, swapping }) {
   const { nameOf, ratingOf, playerOf } = useLookups();
-  const stats = useMemo(() => new Map(sessionStats(session).map((row) => [row.playerId, row])), [session]);
+  const stats = useMemo(() => statsById(session), [session]);
   const timesTogether = useMemo(() => timesPartnered(session), [session]);
   const anyoneRated = session.participants.some(({ playerId }) => playerOf(playerId)?.rating);
   const strength = ([a, b]) => formatRating(ratingOf(a) + ratingOf(b));

@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { likelyArrivals } from '../../../club/lookups';
 import { useToast } from '../../../context/ToastContext';
-import { nextRoundNumber, previewOf, sessionStats } from '../../../engine';
+import { nextRoundNumber, previewOf, statsById } from '../../../engine';
 import { useLastSession } from '../../../hooks/useHistory';
 import { useGroups, useLookups } from '../../../hooks/useLookups';
 import { useSelection } from '../../../hooks/useSelection';
@@ -25,7 +25,7 @@ export function AttendanceView({ session, offer, onPause, onLink, onJoined }) {
   const groups = useGroups();
   const lastSession = useLastSession();
   const [selected, toggle] = useSelection();
-  const stats = useMemo(() => new Map(sessionStats(session).map((row) => [row.playerId, row])), [session]);
+  const stats = useMemo(() => statsById(session), [session]);
   const arrange = useCallback(
     (players) => arrangeForSession(players, session.participants, likelyArrivals(session, groups, lastSession)),
     [session, groups, lastSession],
